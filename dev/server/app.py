@@ -1,0 +1,26 @@
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.server.fakes.mail import FakeMailService
+from dev.server.routes import router
+from dev.server.settings import FAKES_PATH
+from luxkontor.app import create_app
+from luxkontor.services import Services
+from luxkontor.settings import Settings
+
+
+def create_dev_app(settings: Settings, services: Services) -> FastAPI:
+    """Create the real application and add the /dev routes, the fakes and CORS for the browser preview."""
+    app = create_app(settings, services)
+
+    app.state.fake_mail_service = FakeMailService()
+    app.mount(f"{FAKES_PATH}/mail", app.state.fake_mail_service.app)
+
+    app.include_router(router)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app

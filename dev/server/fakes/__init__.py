@@ -1,0 +1,1 @@
+"""Small FastAPI applications that stand in for the operator's services."""

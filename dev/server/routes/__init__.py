@@ -1,0 +1,9 @@
+from fastapi import APIRouter
+
+from dev.server.routes import analytics, orders, overview, users
+
+router = APIRouter(prefix="/dev", include_in_schema=False)
+router.include_router(overview.router)
+router.include_router(users.router)
+router.include_router(orders.router)
+router.include_router(analytics.router)

@@ -1,0 +1,59 @@
+from uuid import UUID, uuid4
+
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from dev.server.accounts import ACCOUNTS, INSTALLER_COMPANY, AccountName, create_company, create_user
+from luxkontor.accounts.login_sessions import create_login_session
+from luxkontor.accounts.models import Company
+from luxkontor.accounts.schemas import TokenPair, UserResponse
+from luxkontor.accounts.service import find_user_by_email, get_user
+from luxkontor.backoffice.approvals import approve_user
+from luxkontor.database import DatabaseSession
+from luxkontor.dependencies import AppSettings, PathId
+from luxkontor.errors import NotFoundError
+from luxkontor.schemas import ApiModel
+
+router = APIRouter()
+
+
+class SessionRequest(ApiModel):
+    account: AccountName
+
+
+class AccountCopyRequest(ApiModel):
+    account: AccountName
+    company_id: UUID | None = None
+
+
+@router.post("/sessions")
+async def create_account_session(session: DatabaseSession, settings: AppSettings, body: SessionRequest) -> TokenPair:
+    user = await find_user_by_email(session, ACCOUNTS[body.account].email)
+    if user is None:
+        raise NotFoundError("account", body.account)
+    return await create_login_session(session, settings.secret_key, user.id)
+
+
+@router.post("/users")
+async def copy_account(session: DatabaseSession, body: AccountCopyRequest) -> UserResponse:
+    """Copy a test login, with a company of its own unless companyId is set, so that tests share no data."""
+    template = ACCOUNTS[body.account]
+    key_prefix = f"{uuid4().hex[:8]}-"
+    company = None
+    if body.company_id:
+        company = await session.get_one(Company, body.company_id)
+    elif template.company:
+        company = await create_company(session, template.company, key_prefix=key_prefix)
+    return UserResponse.model_validate(await create_user(session, template, company, key_prefix=key_prefix))
+
+
+@router.post("/users/{id}/sessions")
+async def create_user_session(session: DatabaseSession, settings: AppSettings, user_id: PathId) -> TokenPair:
+    user = await get_user(session, user_id)
+    return await create_login_session(session, settings.secret_key, user.id)
+
+
+@router.post("/users/{id}/approve", status_code=204)
+async def approve_as_installer(session: DatabaseSession, user_id: PathId) -> None:
+    statement = select(Company.id).where(Company.customer_number == INSTALLER_COMPANY.customer_number)
+    await approve_user(session, user_id=user_id, company_id=(await session.execute(statement)).scalar_one())

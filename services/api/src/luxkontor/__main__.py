@@ -1,0 +1,3 @@
+from luxkontor.cli import cli
+
+cli(prog_name="python -m luxkontor")

@@ -1,0 +1,1 @@
+"""Users, companies, addresses and sign-in."""

@@ -1,0 +1,91 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Numeric
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from luxkontor.database import Base, CreationTime, UuidPrimaryKey
+from luxkontor.localization import Language
+
+# A column of a row that is deleted with its user.
+UserReference = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+
+
+class UserRole(StrEnum):
+    PENDING = "pending"
+    CUSTOMER = "customer"
+
+
+class Company(Base):
+    __tablename__ = "companies"
+
+    id: Mapped[UuidPrimaryKey]
+    name: Mapped[str]
+    customer_number: Mapped[str] = mapped_column(unique=True)
+    # None means list prices.
+    price_list_id: Mapped[str | None]
+    invoice_allowed: Mapped[bool] = mapped_column(default=False)
+    vat_rate: Mapped[Decimal] = mapped_column(Numeric(5, 4), default=Decimal("0.19"))
+
+
+class User(Base):
+    __tablename__ = "users"
+    __table_args__ = (CheckConstraint("(role = 'customer') = (company_id IS NOT NULL)", name="customer_has_company"),)
+
+    id: Mapped[UuidPrimaryKey]
+    # Trimmed and in lower case.
+    email: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str]
+    display_name: Mapped[str]
+    role: Mapped[UserRole] = mapped_column(default=UserRole.PENDING)
+    company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"), index=True)
+    # What the user entered at registration. Staff compare it with their records before they link a company.
+    requested_company_name: Mapped[str] = mapped_column(default="")
+    requested_customer_number: Mapped[str | None]
+    language: Mapped[Language] = mapped_column(default=Language.DE)
+    analytics_consent: Mapped[bool] = mapped_column(default=False)
+    email_verified_at: Mapped[datetime | None]
+    rejected_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
+
+    company: Mapped[Company | None] = relationship(lazy="raise")
+
+
+class Address(Base):
+    __tablename__ = "addresses"
+
+    id: Mapped[UuidPrimaryKey]
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
+    label: Mapped[str]
+    street: Mapped[str]
+    zip: Mapped[str]
+    city: Mapped[str]
+    country: Mapped[str]
+    created_at: Mapped[CreationTime]
+
+
+class LoginSession(Base):
+    """One sign-in on one device. Deleting the row revokes its access and refresh tokens."""
+
+    __tablename__ = "login_sessions"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UserReference] = mapped_column(index=True)
+    refresh_token_hash: Mapped[str] = mapped_column(unique=True)
+    previous_refresh_token_hash: Mapped[str | None] = mapped_column(unique=True)
+    created_at: Mapped[CreationTime]
+    expires_at: Mapped[datetime]
+
+
+class AuthorizationCode(Base):
+    """The single-use code with which the sign-in page redirects to the app."""
+
+    __tablename__ = "authorization_codes"
+
+    code_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UserReference] = mapped_column(index=True)
+    code_challenge: Mapped[str]
+    expires_at: Mapped[datetime]

@@ -1,0 +1,9 @@
+from fastapi import APIRouter
+
+from luxkontor.accounts.routes import addresses, profile, sign_in_page, tokens
+
+router = APIRouter(tags=["accounts"])
+router.include_router(profile.router)
+router.include_router(addresses.router)
+router.include_router(tokens.router)
+router.include_router(sign_in_page.router)

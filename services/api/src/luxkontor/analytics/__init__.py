@@ -1,0 +1,1 @@
+"""Usage events, stored only with consent."""

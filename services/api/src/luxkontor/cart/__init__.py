@@ -1,0 +1,1 @@
+"""The cart of each user, shared by the user's devices."""

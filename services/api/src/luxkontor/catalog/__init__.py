@@ -1,0 +1,1 @@
+"""Categories, products, variants and their media files."""

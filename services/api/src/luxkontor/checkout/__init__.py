@@ -1,0 +1,1 @@
+"""Turns a cart into exactly one order, at the server's prices."""

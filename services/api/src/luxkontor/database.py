@@ -1,0 +1,84 @@
+"""The engine, the per-request session and the declarative base."""
+
+from collections.abc import AsyncIterator
+from datetime import UTC, datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, func, make_url, select
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric(18, 2),
+        StrEnum: Enum(
+            StrEnum, native_enum=False, length=32, values_callable=lambda members: [item.value for item in members]
+        ),
+    }
+
+
+def create_engine(database_url: str, *, pool_size: int = 10) -> AsyncEngine:
+    return create_async_engine(
+        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        pool_size=pool_size,
+        max_overflow=0,
+        # Statement parameters hold personal data and would appear in logged exceptions.
+        hide_parameters=True,
+        # JIT compilation takes longer than any statement of this application.
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": {"timezone": "UTC", "jit": "off"}},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
+    """Wait for the exclusive lock lock_name and hold it until the transaction ends."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+
+
+async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
+    session_factory: SessionFactory = connection.app.state.session_factory
+    return session_factory
+
+
+async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    session_factory = await get_session_factory(connection)
+    async with session_factory.begin() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent, so a failed commit cannot answer 200.
+DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]
+# For work that must not share the request's transaction, such as a call to another service.
+DatabaseSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]

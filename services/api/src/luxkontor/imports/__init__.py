@@ -1,0 +1,1 @@
+"""Catalog, price and stock imports."""

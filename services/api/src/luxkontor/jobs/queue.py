@@ -1,0 +1,64 @@
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
+from uuid import UUID
+
+import structlog
+from pydantic import BaseModel
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from luxkontor.database import SessionFactory
+from luxkontor.jobs.models import Job
+
+# With the delay doubling from 1 s up to MAX_RETRY_DELAY, the last attempt runs after about 28 hours.
+MAX_ATTEMPT_COUNT = 40
+MAX_RETRY_DELAY = timedelta(hours=1)
+
+JobHandler = Callable[[AsyncSession, Job], Awaitable[None]]
+
+logger = structlog.get_logger()
+
+
+def enqueue_job(session: AsyncSession, kind: str, payload: BaseModel, *, user_id: UUID | None = None) -> None:
+    session.add(Job(kind=kind, payload=payload.model_dump(mode="json"), user_id=user_id))
+
+
+def get_retry_delay(attempt_count: int) -> timedelta:
+    return min(timedelta(seconds=2 ** (attempt_count - 1)), MAX_RETRY_DELAY)
+
+
+async def run_due_jobs(session_factory: SessionFactory, kind: str, handle_job: JobHandler) -> None:
+    """Run each due job of kind at least once.
+
+    A job's row stays locked while its handler runs, so the job becomes available again when the worker dies.
+    """
+    next_job = (
+        select(Job)
+        .where(Job.kind == kind, Job.run_at <= func.now())
+        .order_by(Job.run_at, Job.id)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    while True:
+        async with session_factory.begin() as session:
+            job = await session.scalar(next_job)
+            if job is None:
+                return
+            await _run_job(session, job, handle_job)
+
+
+async def _run_job(session: AsyncSession, job: Job, handle_job: JobHandler) -> None:
+    job_id, kind, attempt_count = job.id, job.kind, job.attempt_count + 1
+    try:
+        async with session.begin_nested():
+            await handle_job(session, job)
+    except Exception:
+        logger.exception("job_failed", job_id=job_id, kind=kind, attempt_count=attempt_count)
+        if attempt_count < MAX_ATTEMPT_COUNT:
+            run_at = func.clock_timestamp() + get_retry_delay(attempt_count)
+            await session.execute(
+                update(Job).where(Job.id == job_id).values(attempt_count=attempt_count, run_at=run_at)
+            )
+            return
+        logger.error("job_abandoned", job_id=job_id, kind=kind)
+    await session.execute(delete(Job).where(Job.id == job_id))

@@ -1,0 +1,29 @@
+import asyncio
+import logging
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from luxkontor.database import get_current_time
+
+
+@dataclass(frozen=True)
+class PeriodicTask:
+    function: Callable[[], Awaitable[object]]
+    interval_seconds: float
+
+
+async def run_periodic_tasks(tasks: list[PeriodicTask]) -> None:
+    """Run each task now and then at its interval, until cancelled. A failed run is logged and does not stop it."""
+    # APScheduler warns about every run that it skips because the previous one is still working.
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
+    for task in tasks:
+        scheduler.add_job(task.function, "interval", seconds=task.interval_seconds, next_run_time=get_current_time())
+    scheduler.start()
+    try:
+        await asyncio.Future()
+    finally:
+        scheduler.shutdown(wait=False)

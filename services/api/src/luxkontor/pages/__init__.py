@@ -1,0 +1,1 @@
+"""The layout, style sheet and protection that all server-rendered pages share."""

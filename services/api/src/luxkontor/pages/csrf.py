@@ -1,0 +1,38 @@
+"""CSRF protection: each form submits a keyed hash of a random cookie."""
+
+import hmac
+import secrets
+
+from fastapi import Request, Response
+
+from luxkontor.errors import ApiError
+from luxkontor.pages.cookies import set_cookie
+from luxkontor.tokens import derive_token
+
+CSRF_COOKIE_NAME = "csrf"
+CSRF_FIELD_NAME = "csrfToken"
+
+
+class InvalidCsrfTokenError(ApiError):
+    status_code = 403
+    code = "invalid_csrf_token"
+
+
+def get_csrf_cookie(request: Request) -> str:
+    return request.cookies.get(CSRF_COOKIE_NAME) or secrets.token_urlsafe(32)
+
+
+def set_csrf_cookie(request: Request, response: Response, cookie_value: str) -> None:
+    set_cookie(request, response, CSRF_COOKIE_NAME, cookie_value)
+
+
+def create_csrf_token(request: Request, cookie_value: str) -> str:
+    return derive_token(request.app.state.settings.secret_key, purpose="csrf", value=cookie_value)
+
+
+async def verify_csrf_token(request: Request) -> None:
+    """Dependency of every route that receives a form."""
+    submitted_token = str((await request.form()).get(CSRF_FIELD_NAME, ""))
+    expected_token = create_csrf_token(request, get_csrf_cookie(request))
+    if not hmac.compare_digest(submitted_token.encode(), expected_token.encode()):
+        raise InvalidCsrfTokenError(f"form field {CSRF_FIELD_NAME} does not match the {CSRF_COOKIE_NAME} cookie")

@@ -1,0 +1,1 @@
+"""Online payment through the operator's payment service."""

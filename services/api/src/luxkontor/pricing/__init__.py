@@ -1,0 +1,1 @@
+"""Customer prices and the price rule."""

@@ -1,0 +1,20 @@
+"""The external services that an entry point hands to the API and the worker."""
+
+from dataclasses import dataclass
+
+from luxkontor.mail.sender import MailSender, SmtpMailSender
+from luxkontor.settings import ProductionSettings, Settings
+
+
+@dataclass(frozen=True, kw_only=True)
+class Services:
+    mail_sender: MailSender
+
+
+def create_services(settings: Settings, mail_sender: MailSender) -> Services:
+    """Create the HTTP adapter of each gateway whose URL is set."""
+    return Services(mail_sender=mail_sender)
+
+
+def create_production_services(settings: ProductionSettings) -> Services:
+    return create_services(settings, SmtpMailSender(settings.smtp_url.get_secret_value(), settings.mail_from))

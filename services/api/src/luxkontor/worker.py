@@ -1,0 +1,38 @@
+"""Production entry point of the worker: python -m luxkontor.worker"""
+
+import asyncio
+from functools import partial
+
+from luxkontor.database import SessionFactory, create_engine, create_session_factory
+from luxkontor.jobs.scheduler import PeriodicTask, run_periodic_tasks
+from luxkontor.logs import configure_logging
+from luxkontor.mail.service import send_queued_mail
+from luxkontor.services import Services, create_production_services
+from luxkontor.settings import ProductionSettings, Settings, load_settings
+from luxkontor.tables import load_metadata
+
+
+def create_tasks(settings: Settings, services: Services, session_factory: SessionFactory) -> list[PeriodicTask]:
+    return [
+        PeriodicTask(partial(send_queued_mail, session_factory, services.mail_sender), interval_seconds=1),
+    ]
+
+
+async def run_worker(settings: Settings, services: Services) -> None:
+    """Run the background tasks until cancelled. Any number of workers can run at the same time."""
+    load_metadata()
+    engine = create_engine(settings.database_url, pool_size=settings.database_pool_size)
+    try:
+        await run_periodic_tasks(create_tasks(settings, services, create_session_factory(engine)))
+    finally:
+        await engine.dispose()
+
+
+def main() -> None:
+    configure_logging()
+    settings = load_settings(ProductionSettings)
+    asyncio.run(run_worker(settings, create_production_services(settings)))
+
+
+if __name__ == "__main__":
+    main()
