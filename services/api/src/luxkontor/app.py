@@ -8,7 +8,9 @@ from fastapi.staticfiles import StaticFiles
 
 from luxkontor.accounts.routes import router as accounts_router
 from luxkontor.analytics.routes import router as analytics_router
+from luxkontor.backoffice.errors import StaffSignInRequiredError
 from luxkontor.backoffice.routes import router as backoffice_router
+from luxkontor.backoffice.routes.sign_in import redirect_to_staff_sign_in
 from luxkontor.body_limit import BodyLimitMiddleware
 from luxkontor.cart.routes import router as cart_router
 from luxkontor.catalog.media import MEDIA_PATH, MediaFiles
@@ -78,6 +80,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.event_hub = event_hub
 
     add_error_handlers(app)
+    app.add_exception_handler(StaffSignInRequiredError, redirect_to_staff_sign_in)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
     app.add_middleware(RequestLogMiddleware)

@@ -1,0 +1,5 @@
+from luxkontor.errors import UnauthorizedError
+
+
+class StaffSignInRequiredError(UnauthorizedError):
+    """Answered with a redirect to the sign-in page."""
