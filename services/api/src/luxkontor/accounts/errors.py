@@ -13,3 +13,13 @@ class InvalidRefreshTokenError(ApiError):
 class ApprovalRequiredError(ApiError):
     status_code = 403
     code = "approval_required"
+
+
+class AddressLimitReachedError(ApiError):
+    status_code = 409
+    code = "address_limit_reached"
+
+
+class TooManyAttemptsError(ApiError):
+    status_code = 429
+    code = "too_many_attempts"

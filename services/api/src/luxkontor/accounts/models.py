@@ -89,3 +89,22 @@ class AuthorizationCode(Base):
     user_id: Mapped[UserReference] = mapped_column(index=True)
     code_challenge: Mapped[str]
     expires_at: Mapped[datetime]
+
+
+class AccountLink(Base):
+    """A mailed single-use link. It proves control of the email address and lets its holder set the password."""
+
+    __tablename__ = "account_links"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UserReference] = mapped_column(index=True)
+    expires_at: Mapped[datetime]
+
+
+class RateLimitCounter(Base):
+    __tablename__ = "rate_limit_counters"
+
+    # A keyed hash, so that the table holds no email address and no IP address.
+    key: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
