@@ -3,6 +3,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.server.fakes.mail import FakeMailService
 from dev.server.routes import router
+from dev.server.routes.analytics import EventCounter, EventCountMiddleware
 from dev.server.settings import FAKES_PATH
 from luxkontor.app import create_app
 from luxkontor.services import Services
@@ -15,6 +16,9 @@ def create_dev_app(settings: Settings, services: Services) -> FastAPI:
 
     app.state.fake_mail_service = FakeMailService()
     app.mount(f"{FAKES_PATH}/mail", app.state.fake_mail_service.app)
+
+    app.state.event_counter = EventCounter()
+    app.add_middleware(EventCountMiddleware, counter=app.state.event_counter)
 
     app.include_router(router)
     app.add_middleware(

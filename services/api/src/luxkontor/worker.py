@@ -3,6 +3,7 @@
 import asyncio
 from functools import partial
 
+from luxkontor.analytics.service import delete_expired_events
 from luxkontor.database import SessionFactory, create_engine, create_session_factory
 from luxkontor.jobs.scheduler import PeriodicTask, run_periodic_tasks
 from luxkontor.logs import configure_logging
@@ -15,6 +16,7 @@ from luxkontor.tables import load_metadata
 def create_tasks(settings: Settings, services: Services, session_factory: SessionFactory) -> list[PeriodicTask]:
     return [
         PeriodicTask(partial(send_queued_mail, session_factory, services.mail_sender), interval_seconds=1),
+        PeriodicTask(partial(delete_expired_events, session_factory), interval_seconds=3600),
     ]
 
 

@@ -45,5 +45,11 @@ async def require_customer(login: CurrentLogin) -> Customer:
     return Customer(login.user, login.user.company)
 
 
+async def find_user(session: DatabaseSession, settings: AppSettings, credentials: BearerCredentials) -> User | None:
+    """Return None for a guest. An invalid token is refused, so that a user is never mistaken for a guest."""
+    return (await require_login(session, settings, credentials)).user if credentials else None
+
+
+OptionalUser = Annotated[User | None, Depends(find_user)]
 CurrentUser = Annotated[User, Depends(require_user)]
 CurrentCustomer = Annotated[Customer, Depends(require_customer)]

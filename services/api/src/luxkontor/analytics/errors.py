@@ -1,0 +1,6 @@
+from luxkontor.errors import ApiError
+
+
+class ConsentRequiredError(ApiError):
+    status_code = 403
+    code = "consent_required"
