@@ -2,6 +2,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.server.fakes.mail import FakeMailService
+from dev.server.fakes.push_gateway import FakePushGateway
 from dev.server.routes import router
 from dev.server.routes.analytics import EventCounter, EventCountMiddleware
 from dev.server.settings import FAKES_PATH
@@ -16,6 +17,8 @@ def create_dev_app(settings: Settings, services: Services) -> FastAPI:
 
     app.state.fake_mail_service = FakeMailService()
     app.mount(f"{FAKES_PATH}/mail", app.state.fake_mail_service.app)
+    app.state.fake_push_gateway = FakePushGateway()
+    app.mount(f"{FAKES_PATH}/push", app.state.fake_push_gateway.app)
 
     app.state.event_counter = EventCounter()
     app.add_middleware(EventCountMiddleware, counter=app.state.event_counter)

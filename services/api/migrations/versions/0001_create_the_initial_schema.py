@@ -241,6 +241,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"], unique=False)
     op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("order_status", sa.Boolean(), nullable=False),
+        sa.Column("price_update", sa.Boolean(), nullable=False),
+        sa.Column("news", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_settings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -253,6 +265,8 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("target_id", sa.Uuid(), nullable=True),
         sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("muted", sa.Boolean(), nullable=False),
+        sa.Column("pushed_installation_ids", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("change_number", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
@@ -399,6 +413,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "id", name=op.f("pk_project_items")),
     )
     op.create_index(op.f("ix_project_items_variant_id"), "project_items", ["variant_id"], unique=False)
+    op.create_table(
+        "push_tokens",
+        sa.Column("installation_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("login_session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform", sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["login_session_id"],
+            ["login_sessions.id"],
+            name=op.f("fk_push_tokens_login_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_push_tokens_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("installation_id", name=op.f("pk_push_tokens")),
+        sa.UniqueConstraint("login_session_id", name=op.f("uq_push_tokens_login_session_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+    )
+    op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
     op.create_table(
         "stock_levels",
         sa.Column("article_no", sa.Text(), nullable=False),

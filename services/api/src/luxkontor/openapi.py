@@ -7,12 +7,19 @@ from pydantic.json_schema import models_json_schema
 
 from luxkontor.app import create_app
 from luxkontor.checkout.schemas import CheckoutTotals, UnavailableArticles
+from luxkontor.notifications.schemas import PushData
 from luxkontor.notifications.socket_schemas import SocketAuthentication, SocketMessage
 from luxkontor.services import create_production_services
 from luxkontor.settings import ProductionSettings
 
-# WebSocket messages and error details, which no route declares.
-ADDITIONAL_MODELS: list[type[BaseModel]] = [SocketAuthentication, SocketMessage, CheckoutTotals, UnavailableArticles]
+# Push data, WebSocket messages and error details, which no route declares.
+ADDITIONAL_MODELS: list[type[BaseModel]] = [
+    PushData,
+    SocketAuthentication,
+    SocketMessage,
+    CheckoutTotals,
+    UnavailableArticles,
+]
 
 
 def build_openapi_document() -> dict[str, Any]:

@@ -3,17 +3,21 @@
 from dataclasses import dataclass
 
 from luxkontor.mail.sender import MailSender, SmtpMailSender
+from luxkontor.notifications.push_gateway import GorushPushGateway, PushGateway
 from luxkontor.settings import ProductionSettings, Settings
 
 
 @dataclass(frozen=True, kw_only=True)
 class Services:
     mail_sender: MailSender
+    push_gateway: PushGateway | None = None
 
 
 def create_services(settings: Settings, mail_sender: MailSender) -> Services:
     """Create the HTTP adapter of each gateway whose URL is set."""
-    return Services(mail_sender=mail_sender)
+    push_url = settings.push_gateway_url
+    push_gateway = GorushPushGateway(push_url, settings.app_bundle_id) if push_url else None
+    return Services(mail_sender=mail_sender, push_gateway=push_gateway)
 
 
 def create_production_services(settings: ProductionSettings) -> Services:

@@ -8,6 +8,7 @@ from luxkontor.database import SessionFactory, create_engine, create_session_fac
 from luxkontor.jobs.scheduler import PeriodicTask, run_periodic_tasks
 from luxkontor.logs import configure_logging
 from luxkontor.mail.service import send_queued_mail
+from luxkontor.notifications.push_delivery import send_bulk_pushes, send_order_pushes
 from luxkontor.services import Services, create_production_services
 from luxkontor.settings import ProductionSettings, Settings, load_settings
 from luxkontor.tables import load_metadata
@@ -17,6 +18,12 @@ def create_tasks(settings: Settings, services: Services, session_factory: Sessio
     return [
         PeriodicTask(partial(send_queued_mail, session_factory, services.mail_sender), interval_seconds=1),
         PeriodicTask(partial(delete_expired_events, session_factory), interval_seconds=3600),
+        PeriodicTask(
+            partial(send_order_pushes, session_factory, services.push_gateway), interval_seconds=0.25, concurrency=4
+        ),
+        PeriodicTask(
+            partial(send_bulk_pushes, session_factory, services.push_gateway), interval_seconds=1, concurrency=3
+        ),
     ]
 
 

@@ -13,6 +13,8 @@ from luxkontor.database import get_current_time
 class PeriodicTask:
     function: Callable[[], Awaitable[object]]
     interval_seconds: float
+    # While fewer runs than this are still working, each interval starts another one.
+    concurrency: int = 1
 
 
 async def run_periodic_tasks(tasks: list[PeriodicTask]) -> None:
@@ -21,7 +23,13 @@ async def run_periodic_tasks(tasks: list[PeriodicTask]) -> None:
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
     for task in tasks:
-        scheduler.add_job(task.function, "interval", seconds=task.interval_seconds, next_run_time=get_current_time())
+        scheduler.add_job(
+            task.function,
+            "interval",
+            seconds=task.interval_seconds,
+            max_instances=task.concurrency,
+            next_run_time=get_current_time(),
+        )
     scheduler.start()
     try:
         await asyncio.Future()

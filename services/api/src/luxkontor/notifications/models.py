@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import ARRAY, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from luxkontor.accounts.models import UserReference
@@ -13,6 +13,11 @@ class NotificationKind(StrEnum):
     ORDER_STATUS = "order_status"
     PRICE_UPDATE = "price_update"
     NEWS = "news"
+
+
+class PushPlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
 
 
 class Notification(ChangeTracked, Base):
@@ -29,4 +34,38 @@ class Notification(ChangeTracked, Base):
     # The order's ID for order_status.
     target_id: Mapped[UUID | None]
     read: Mapped[bool] = mapped_column(default=False)
+    # True if the user's settings excluded the notification when it was created.
+    muted: Mapped[bool] = mapped_column(default=False)
+    # The installations on which the gateway, and therefore not the sync, shows the system notification.
+    pushed_installation_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     at: Mapped[CreationTime]
+
+    @property
+    def collapse_id(self) -> str:
+        """Equal for all statuses of one order. APNs allows 64 bytes."""
+        return f"{self.kind}:{self.target_id or self.id}"
+
+
+class NotificationSettings(Base):
+    """A user without a row has DEFAULT_NOTIFICATION_SETTINGS."""
+
+    __tablename__ = "notification_settings"
+
+    user_id: Mapped[UserReference] = mapped_column(primary_key=True)
+    enabled: Mapped[bool]
+    order_status: Mapped[bool]
+    price_update: Mapped[bool]
+    news: Mapped[bool]
+
+
+class PushToken(Base):
+    """The APNs or FCM device token of one installation of the app. It is deleted with its login session."""
+
+    __tablename__ = "push_tokens"
+
+    installation_id: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UserReference] = mapped_column(index=True)
+    login_session_id: Mapped[UUID] = mapped_column(ForeignKey("login_sessions.id", ondelete="CASCADE"), unique=True)
+    platform: Mapped[PushPlatform]
+    token: Mapped[str] = mapped_column(unique=True)
+    registered_at: Mapped[CreationTime]
