@@ -73,9 +73,11 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
 
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Yield the request's session. A route commits it early to hold no connection during a call to another service."""
     session_factory = await get_session_factory(connection)
-    async with session_factory.begin() as session:
+    async with session_factory() as session:
         yield session
+        await session.commit()
 
 
 # scope="function" commits before the response is sent, so a failed commit cannot answer 200.

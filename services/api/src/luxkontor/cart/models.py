@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint, func
+from sqlalchemy import BigInteger, ForeignKey, Identity, UniqueConstraint, Uuid, func
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from luxkontor.accounts.models import UserReference
@@ -23,7 +24,8 @@ class CartLine(Base):
     user_id: Mapped[UserReference]
     variant_id: Mapped[UUID] = mapped_column(ForeignKey("variants.id"), index=True)
     quantity: Mapped[int]
-    created_at: Mapped[CreationTime] = mapped_column(server_default=func.clock_timestamp())
+    # Orders the lines. A timestamp can repeat within one statement.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
 
 
 class AppliedCartChange(Base):
@@ -33,4 +35,5 @@ class AppliedCartChange(Base):
 
     user_id: Mapped[UserReference] = mapped_column(primary_key=True)
     change_id: Mapped[UUID] = mapped_column(primary_key=True)
+    skipped_variant_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
     created_at: Mapped[CreationTime]

@@ -1,8 +1,9 @@
 from fastapi import APIRouter
 
 from luxkontor.accounts.dependencies import CurrentUser
-from luxkontor.cart.schemas import CartChangeRequest, CartResponse
-from luxkontor.cart.service import apply_cart_change, read_cart
+from luxkontor.cart.schemas import CartChangeRequest, CartChangeResponse, CartResponse
+from luxkontor.cart.changes import apply_cart_change
+from luxkontor.cart.service import read_cart
 from luxkontor.database import DatabaseSession
 
 router = APIRouter(tags=["cart"])
@@ -14,6 +15,7 @@ async def get_cart(session: DatabaseSession, user: CurrentUser) -> CartResponse:
 
 
 @router.patch("/cart")
-async def update_cart(session: DatabaseSession, user: CurrentUser, body: CartChangeRequest) -> CartResponse:
-    await apply_cart_change(session, user.id, body)
-    return await read_cart(session, user.id)
+async def update_cart(session: DatabaseSession, user: CurrentUser, body: CartChangeRequest) -> CartChangeResponse:
+    skipped_variant_ids = await apply_cart_change(session, user.id, body)
+    cart = await read_cart(session, user.id)
+    return CartChangeResponse(revision=cart.revision, lines=cart.lines, skipped_variant_ids=skipped_variant_ids)

@@ -4,6 +4,9 @@ from pydantic import Field
 
 from luxkontor.schemas import MAX_LINE_COUNT, MAX_QUANTITY, ApiModel
 
+# Above MAX_LINE_COUNT, so that two full carts from different devices merge without loss.
+MAX_CART_LINE_COUNT = 5000
+
 
 class CartLineResponse(ApiModel):
     id: UUID
@@ -14,6 +17,13 @@ class CartLineResponse(ApiModel):
 class CartResponse(ApiModel):
     revision: int
     lines: list[CartLineResponse]
+
+
+class CartChangeResponse(CartResponse):
+    skipped_variant_ids: list[UUID] = Field(
+        description=f"Variants that were not added because they are unknown or the cart holds {MAX_CART_LINE_COUNT}"
+        " lines. The rest of the change is applied."
+    )
 
 
 class CartLineChange(ApiModel):

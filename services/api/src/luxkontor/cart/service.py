@@ -15,13 +15,11 @@ BEGIN_CHANGE_STATEMENT = text("""
     ON CONFLICT (user_id) DO UPDATE SET revision = carts.revision + 1
     RETURNING revision - 1
 """)
-# The join drops unknown variant IDs, so that one of them cannot block the app's change queue.
 UPSERT_LINES = """
     INSERT INTO cart_lines AS line (user_id, variant_id, quantity)
     SELECT :user_id, variant_id, quantity
     FROM unnest(CAST(:variant_ids AS uuid[]), CAST(:quantities AS integer[]))
         WITH ORDINALITY AS change(variant_id, quantity, line_index)
-    JOIN variants ON variants.id = variant_id
     ORDER BY line_index
     ON CONFLICT (user_id, variant_id) DO UPDATE SET
 """
@@ -33,15 +31,15 @@ REMOVE_LINES_STATEMENT = text("DELETE FROM cart_lines WHERE user_id = :user_id A
 async def read_cart(session: AsyncSession, user_id: UUID) -> CartResponse:
     # One statement, so that the revision and the lines come from the same snapshot.
     statement = (
-        select(Cart.revision, CartLine)
+        select(Cart.revision, CartLine.id, CartLine.variant_id, CartLine.quantity)
         .outerjoin(CartLine, CartLine.user_id == Cart.user_id)
         .where(Cart.user_id == user_id)
-        .order_by(CartLine.created_at)
+        .order_by(CartLine.sequence_number)
     )
     rows = (await session.execute(statement)).all()
     return CartResponse(
         revision=rows[0].revision if rows else 0,
-        lines=[CartLineResponse.model_validate(line) for _, line in rows if line],
+        lines=[CartLineResponse.model_validate(row) for row in rows if row.id],
     )
 
 
@@ -52,21 +50,9 @@ async def begin_cart_change(session: AsyncSession, user_id: UUID) -> int:
     return previous_revision
 
 
-async def apply_cart_change(session: AsyncSession, user_id: UUID, change: CartChangeRequest) -> None:
-    recorded_change_id = await session.scalar(
-        insert(AppliedCartChange)
-        .values(user_id=user_id, change_id=change.change_id)
-        .on_conflict_do_nothing()
-        .returning(AppliedCartChange.change_id)
-    )
-    if recorded_change_id is None:
-        return
-
-    await begin_cart_change(session, user_id)
-    quantities = {line.variant_id: line.quantity for line in change.lines}
-    kept_quantities = {variant_id: quantity for variant_id, quantity in quantities.items() if quantity > 0}
-    await remove_cart_lines(session, user_id, quantities.keys() - kept_quantities.keys())
-    await session.execute(SET_LINES_STATEMENT, _create_line_parameters(user_id, kept_quantities))
+async def set_cart_lines(session: AsyncSession, user_id: UUID, quantities: Mapping[UUID, int]) -> None:
+    """Replace or add quantities, by variant ID. The caller has called begin_cart_change."""
+    await session.execute(SET_LINES_STATEMENT, _create_line_parameters(user_id, quantities))
 
 
 async def remove_cart_lines(session: AsyncSession, user_id: UUID, variant_ids: Collection[UUID]) -> None:
@@ -75,7 +61,7 @@ async def remove_cart_lines(session: AsyncSession, user_id: UUID, variant_ids: C
 
 
 async def merge_cart_lines(session: AsyncSession, user_id: UUID, quantities: Mapping[UUID, int]) -> None:
-    """Add quantities, by variant ID, to the cart. A line is capped at MAX_QUANTITY."""
+    """Add quantities, by variant ID, also beyond MAX_CART_LINE_COUNT. A line is capped at MAX_QUANTITY."""
     await begin_cart_change(session, user_id)
     await session.execute(MERGE_LINES_STATEMENT, _create_line_parameters(user_id, quantities))
 

@@ -1,6 +1,6 @@
 import hashlib
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.accounts.addresses import get_address
@@ -19,21 +19,30 @@ from luxkontor.database import acquire_advisory_lock
 from luxkontor.orders.models import Order
 from luxkontor.orders.state_machine import place_order
 from luxkontor.orders.values import PaymentMethod
+from luxkontor.payments.errors import PaymentUnavailableError
+from luxkontor.payments.gateway import PaymentGateway, check_payment_availability
+
+PLACED_ORDER_STATEMENT = select(Order).where(
+    Order.user_id == bindparam("user_id"), Order.idempotency_key == bindparam("idempotency_key")
+)
+
+
+async def require_payment_service(
+    session: AsyncSession, gateway: PaymentGateway | None, customer: Customer, request: CheckoutRequest
+) -> None:
+    """Refuse a new order that could not be paid. Commits session, so that no transaction waits for the service."""
+    await session.commit()
+    availability = await check_payment_availability(gateway)
+    if not availability.available and await _find_placed_order(session, customer, request) is None:
+        raise PaymentUnavailableError(f"payment cannot be online: {availability.reason}", details=availability)
 
 
 async def check_out_cart(session: AsyncSession, customer: Customer, request: CheckoutRequest) -> Order:
     """Place the order, or return the order that request.idempotency_key has already placed."""
     user, company = customer.user, customer.company
-    request_hash = hashlib.sha256(request.model_dump_json().encode()).hexdigest()
-
-    await acquire_advisory_lock(session, f"checkout:{user.id}")
-    existing_order = await session.scalar(
-        select(Order).where(Order.user_id == user.id, Order.idempotency_key == request.idempotency_key)
-    )
-    if existing_order is not None:
-        if existing_order.request_hash != request_hash:
-            raise IdempotencyKeyReusedError(f"idempotencyKey {request.idempotency_key!r} was used with another body")
-        return existing_order
+    placed_order = await _find_placed_order(session, customer, request)
+    if placed_order is not None:
+        return placed_order
 
     if request.payment is PaymentMethod.INVOICE and not company.invoice_allowed:
         raise InvoiceNotAllowedError("payment must be online because the company's invoiceAllowed is false")
@@ -60,7 +69,21 @@ async def check_out_cart(session: AsyncSession, customer: Customer, request: Che
         vat=totals.vat,
         gross=totals.gross,
         idempotency_key=request.idempotency_key,
-        request_hash=request_hash,
+        request_hash=_hash_request(request),
     )
     await place_order(session, order)
     return order
+
+
+async def _find_placed_order(session: AsyncSession, customer: Customer, request: CheckoutRequest) -> Order | None:
+    """Wait for the user's other checkouts, then return the order that request.idempotency_key has placed."""
+    await acquire_advisory_lock(session, f"checkout:{customer.user.id}")
+    parameters = {"user_id": customer.user.id, "idempotency_key": request.idempotency_key}
+    order = await session.scalar(PLACED_ORDER_STATEMENT, parameters)
+    if order is not None and order.request_hash != _hash_request(request):
+        raise IdempotencyKeyReusedError(f"idempotencyKey {request.idempotency_key!r} was used with another body")
+    return order
+
+
+def _hash_request(request: CheckoutRequest) -> str:
+    return hashlib.sha256(request.model_dump_json().encode()).hexdigest()

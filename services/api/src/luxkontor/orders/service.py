@@ -35,8 +35,12 @@ def create_payment_token(settings: Settings, order_id: UUID) -> str:
     return derive_token(settings.secret_key, purpose="payment", value=str(order_id))
 
 
+def create_payment_url(settings: Settings, order_id: UUID) -> str:
+    return f"{settings.public_url}/pay/{order_id}/{create_payment_token(settings, order_id)}"
+
+
 def create_order_response(settings: Settings, order: Order) -> OrderResponse:
     response = OrderResponse.model_validate(order)
     if order.status is OrderStatus.PENDING_PAYMENT:
-        response.payment_url = f"{settings.public_url}/pay/{order.id}/{create_payment_token(settings, order.id)}"
+        response.payment_url = create_payment_url(settings, order.id)
     return response
