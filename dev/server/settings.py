@@ -10,6 +10,7 @@ from luxkontor.settings import Settings
 CACHE_DIRECTORY = REPOSITORY_DIRECTORY / ".cache"
 MEDIA_DIRECTORY = CACHE_DIRECTORY / "media"
 FAKES_PATH = "/dev/fakes"
+PAYMENT_SECRET = SecretStr("development-webhook-secret-not-for-production")
 
 
 def get_fake_url(api_port: int, fake_name: str) -> str:
@@ -27,7 +28,7 @@ def create_dev_settings(database_name: str, api_port: int) -> Settings:
         terms_url="https://example.com/terms",
         push_gateway_url=get_fake_url(api_port, "push"),
         payment_gateway_url=get_fake_url(api_port, "payment"),
-        payment_webhook_secret=SecretStr("development-webhook-secret-not-for-production"),
+        payment_webhook_secret=PAYMENT_SECRET,
     )
 
 

@@ -4,11 +4,13 @@ import asyncio
 from functools import partial
 
 from luxkontor.analytics.service import delete_expired_events
+from luxkontor.cart.changes import delete_old_cart_changes
 from luxkontor.database import SessionFactory, create_engine, create_session_factory
 from luxkontor.jobs.scheduler import PeriodicTask, run_periodic_tasks
 from luxkontor.logs import configure_logging
 from luxkontor.mail.service import send_queued_mail
 from luxkontor.notifications.push_delivery import send_bulk_pushes, send_order_pushes
+from luxkontor.payments.expiry import cancel_expired_orders
 from luxkontor.services import Services, create_production_services
 from luxkontor.settings import ProductionSettings, Settings, load_settings
 from luxkontor.tables import load_metadata
@@ -24,6 +26,8 @@ def create_tasks(settings: Settings, services: Services, session_factory: Sessio
         PeriodicTask(
             partial(send_bulk_pushes, session_factory, services.push_gateway), interval_seconds=1, concurrency=3
         ),
+        PeriodicTask(partial(cancel_expired_orders, session_factory), interval_seconds=10),
+        PeriodicTask(partial(delete_old_cart_changes, session_factory), interval_seconds=86400),
     ]
 
 

@@ -22,7 +22,7 @@ KNOWN_VARIANTS_STATEMENT = select(Variant.id).where(Variant.id == any_(bindparam
 
 async def apply_cart_change(session: AsyncSession, user_id: UUID, change: CartChangeRequest) -> list[UUID]:
     """Apply change once and return the IDs of the variants that it could not add."""
-    applied_change = await session.scalar(
+    applied_change: AppliedCartChange | None = await session.scalar(
         insert(AppliedCartChange)
         .values(user_id=user_id, change_id=change.change_id)
         .on_conflict_do_nothing()

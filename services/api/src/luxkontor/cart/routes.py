@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
 from luxkontor.accounts.dependencies import CurrentUser
-from luxkontor.cart.schemas import CartChangeRequest, CartChangeResponse, CartResponse
 from luxkontor.cart.changes import apply_cart_change
+from luxkontor.cart.schemas import CartChangeRequest, CartChangeResponse, CartResponse
 from luxkontor.cart.service import read_cart
 from luxkontor.database import DatabaseSession
 

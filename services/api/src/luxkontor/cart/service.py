@@ -2,11 +2,10 @@ from collections.abc import Collection, Mapping
 from uuid import UUID
 
 from sqlalchemy import select, text
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from luxkontor.cart.models import AppliedCartChange, Cart, CartLine
-from luxkontor.cart.schemas import CartChangeRequest, CartLineResponse, CartResponse
+from luxkontor.cart.models import Cart, CartLine
+from luxkontor.cart.schemas import CartLineResponse, CartResponse
 from luxkontor.realtime.events import ChangeEvent, publish_event
 from luxkontor.schemas import MAX_QUANTITY
 
