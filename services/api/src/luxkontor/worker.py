@@ -3,6 +3,8 @@
 import asyncio
 from functools import partial
 
+from luxkontor.accounts.cleanup import delete_expired_account_data
+from luxkontor.accounts.link_requests import process_link_requests
 from luxkontor.analytics.service import delete_expired_events
 from luxkontor.cart.changes import delete_old_cart_changes
 from luxkontor.database import SessionFactory, create_engine, create_session_factory
@@ -19,6 +21,8 @@ from luxkontor.tables import load_metadata
 def create_tasks(settings: Settings, services: Services, session_factory: SessionFactory) -> list[PeriodicTask]:
     return [
         PeriodicTask(partial(send_queued_mail, session_factory, services.mail_sender), interval_seconds=1),
+        PeriodicTask(partial(process_link_requests, session_factory, settings.public_url), interval_seconds=1),
+        PeriodicTask(partial(delete_expired_account_data, session_factory), interval_seconds=900),
         PeriodicTask(partial(delete_expired_events, session_factory), interval_seconds=3600),
         PeriodicTask(
             partial(send_order_pushes, session_factory, services.push_gateway), interval_seconds=0.25, concurrency=4

@@ -13,7 +13,7 @@ from luxkontor.accounts.models import AuthorizationCode
 from luxkontor.database import get_current_time
 from luxkontor.tokens import generate_token, hash_token
 
-AUTHORIZATION_CODE_LIFETIME = timedelta(minutes=2)
+AUTHORIZATION_CODE_LIFETIME = timedelta(minutes=10)
 
 
 def compute_code_challenge(code_verifier: str) -> str:

@@ -23,3 +23,12 @@ class AddressLimitReachedError(ApiError):
 class TooManyAttemptsError(ApiError):
     status_code = 429
     code = "too_many_attempts"
+
+
+class InvalidCredentialsError(ApiError):
+    code = "invalid_credentials"
+
+
+class InvalidLinkError(ApiError):
+    status_code = 410
+    code = "invalid_link"

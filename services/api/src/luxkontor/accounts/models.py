@@ -38,6 +38,7 @@ class User(Base):
     id: Mapped[UuidPrimaryKey]
     # Trimmed and in lower case.
     email: Mapped[str] = mapped_column(unique=True)
+    # Empty until the email address is verified.
     password_hash: Mapped[str]
     display_name: Mapped[str]
     role: Mapped[UserRole] = mapped_column(default=UserRole.PENDING)

@@ -1,6 +1,7 @@
 """Argon2 password hashes, computed in a thread so that the event loop keeps serving requests."""
 
 import asyncio
+import unicodedata
 
 from passlib.context import CryptContext
 
@@ -9,9 +10,14 @@ PASSWORD_CONTEXT = CryptContext(["argon2"], argon2__memory_cost=19456, argon2__t
 
 
 async def hash_password(password: str) -> str:
-    return await asyncio.to_thread(PASSWORD_CONTEXT.hash, password)
+    return await asyncio.to_thread(PASSWORD_CONTEXT.hash, _normalize_password(password))
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """Check password. With password_hash None, return False after the same amount of work."""
-    return await asyncio.to_thread(PASSWORD_CONTEXT.verify, password, password_hash)
+    return await asyncio.to_thread(PASSWORD_CONTEXT.verify, _normalize_password(password), password_hash)
+
+
+def _normalize_password(password: str) -> str:
+    # Keyboards encode an umlaut as either one or two code points.
+    return unicodedata.normalize("NFC", password)

@@ -27,6 +27,10 @@ class RateLimit:
     max_attempts_per_client: int = 100
 
 
+SIGN_IN_LIMIT = RateLimit(name="sign_in")
+LINK_REQUEST_LIMIT = RateLimit(name="link_request", max_attempts_per_email=3)
+
+
 @dataclass(frozen=True)
 class RateLimiter:
     session_factory: SessionFactory

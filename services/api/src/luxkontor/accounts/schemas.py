@@ -9,6 +9,7 @@ from luxkontor.localization import Language
 from luxkontor.schemas import ApiModel, limit_text
 
 Token = Annotated[str, limit_text(256, min_length=1)]
+DisplayName = Annotated[str, limit_text(100, min_length=1)]
 
 
 class LoginRequest(ApiModel):
@@ -52,7 +53,7 @@ class UserResponse(ApiModel):
 class UserUpdate(ApiModel):
     """An absent field keeps its value."""
 
-    display_name: Annotated[str, limit_text(100, min_length=1)] | None = None
+    display_name: DisplayName | None = None
     language: Language | None = None
     analytics_consent: bool | None = None
 

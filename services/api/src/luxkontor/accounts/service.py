@@ -1,8 +1,10 @@
 from uuid import UUID
 
+from email_validator import EmailNotValidError, validate_email
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from luxkontor.accounts.errors import InvalidCredentialsError
 from luxkontor.accounts.models import User, UserRole
 from luxkontor.accounts.passwords import verify_password
 from luxkontor.accounts.schemas import UserUpdate
@@ -10,8 +12,19 @@ from luxkontor.errors import NotFoundError
 from luxkontor.realtime.events import ChangeEvent, publish_event
 
 
+def parse_email(text: str) -> str | None:
+    """Return the address in lower case and with an ASCII domain, or None when text is not a valid address."""
+    # Mail software decodes an RFC 2047 encoded word and would deliver to another address than the stored one.
+    if "=?" in text:
+        return None
+    try:
+        return validate_email(text.strip().lower(), check_deliverability=False, allow_smtputf8=False).ascii_email
+    except EmailNotValidError:
+        return None
+
+
 def normalize_email(email: str) -> str:
-    return email.strip().lower()
+    return parse_email(email) or email.strip().lower()
 
 
 async def get_user(session: AsyncSession, user_id: UUID) -> User:
@@ -26,9 +39,26 @@ async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
 
 
 async def find_user_by_credentials(session: AsyncSession, *, email: str, password: str) -> User | None:
+    """Compute one password hash whether the address is verified, unverified or unknown."""
     user = await find_user_by_email(session, email)
-    is_valid = await verify_password(password, user.password_hash if user else None)
+    is_valid = await verify_password(password, user.password_hash if user and user.email_verified_at else None)
     return user if is_valid else None
+
+
+async def authenticate_user(session: AsyncSession, *, email: str, password: str) -> User:
+    user = await find_user_by_credentials(session, email=email, password=password)
+    if user is None:
+        raise InvalidCredentialsError("email and password match no verified account")
+    return user
+
+
+async def lock_password(session: AsyncSession, user: User) -> None:
+    """Block a password reset until the transaction ends, so that the reset revokes what this transaction creates."""
+    password_hash = await session.scalar(
+        select(User.password_hash).where(User.id == user.id).with_for_update(read=True)
+    )
+    if password_hash != user.password_hash:
+        raise InvalidCredentialsError("the password changed while it was being verified")
 
 
 async def update_user(session: AsyncSession, user: User, changes: UserUpdate) -> None:

@@ -1,15 +1,16 @@
 """CSRF protection: each form submits a keyed hash of a random cookie."""
 
 import hmac
-import secrets
+import re
 
 from fastapi import Request, Response
 
 from luxkontor.errors import ApiError
 from luxkontor.pages.cookies import set_cookie
-from luxkontor.tokens import derive_token
+from luxkontor.tokens import derive_token, generate_token
 
 CSRF_COOKIE_NAME = "csrf"
+CSRF_COOKIE_PATTERN = re.compile(r"[A-Za-z0-9_-]{1,64}")
 CSRF_FIELD_NAME = "csrfToken"
 
 
@@ -19,7 +20,8 @@ class InvalidCsrfTokenError(ApiError):
 
 
 def get_csrf_cookie(request: Request) -> str:
-    return request.cookies.get(CSRF_COOKIE_NAME) or secrets.token_urlsafe(32)
+    cookie_value = request.cookies.get(CSRF_COOKIE_NAME, "")
+    return cookie_value if CSRF_COOKIE_PATTERN.fullmatch(cookie_value) else generate_token()
 
 
 def set_csrf_cookie(request: Request, response: Response, cookie_value: str) -> None:
@@ -32,6 +34,9 @@ def create_csrf_token(request: Request, cookie_value: str) -> str:
 
 async def verify_csrf_token(request: Request) -> None:
     """Dependency of every route that receives a form."""
+    # A sibling subdomain can overwrite the cookie with one whose token it knows.
+    if (fetch_site := request.headers.get("sec-fetch-site")) in ("same-site", "cross-site"):
+        raise InvalidCsrfTokenError(f"Sec-Fetch-Site must be same-origin, got {fetch_site}")
     submitted_token = str((await request.form()).get(CSRF_FIELD_NAME, ""))
     expected_token = create_csrf_token(request, get_csrf_cookie(request))
     if not hmac.compare_digest(submitted_token.encode(), expected_token.encode()):

@@ -3,11 +3,13 @@ from fastapi import APIRouter
 from luxkontor.accounts.dependencies import CurrentUser
 from luxkontor.database import DatabaseSession
 from luxkontor.dependencies import AppSettings
+from luxkontor.privacy import deletion_page
 from luxkontor.privacy.deletion import delete_user_data
 from luxkontor.privacy.export import export_user_data
 from luxkontor.privacy.schemas import DataExport, LegalLinks
 
 router = APIRouter(tags=["privacy"])
+router.include_router(deletion_page.router)
 
 
 @router.get("/legal")

@@ -1,15 +1,13 @@
 {% extends "pages/templates/base.html" %}
-{% from "pages/templates/forms.html" import render_csrf_field, render_field %}
+{% import "accounts/templates/fields.html" as fields with context %}
 {% block title %}{{ t("accounts.sign_in") }}{% endblock %}
 {% block content %}
 <p class="muted">{{ t("accounts.sign_in_intro") }}</p>
-<form method="post" class="card stack">
-  {% if rejected_email is not none %}
-  <p class="notice danger" role="alert">{{ t("accounts.invalid_credentials") }}</p>
-  {% endif %}
-  {{ render_csrf_field(csrf_token) }}
-  {{ render_field("email", t("accounts.email"), type="email", value=rejected_email or "", autocomplete="username") }}
-  {{ render_field("password", t("accounts.password"), type="password", autocomplete="current-password") }}
+{% call fields.render_form() %}
+  {{ fields.render_email_field() }}
+  {{ fields.render_password_field(t("accounts.password"), "current-password") }}
   <button class="button">{{ t("accounts.sign_in") }}</button>
-</form>
+  {{ fields.render_forgot_password_link() }}
+{% endcall %}
+<a class="button secondary" href="/auth/register?{{ page_query }}">{{ t("accounts.register") }}</a>
 {% endblock %}

@@ -47,11 +47,15 @@ a { color: var(--accent-text); font-weight: 600; }
 .field { display: flex; flex-direction: column; gap: 6px; }
 .field label { font-size: 0.875rem; font-weight: 600; }
 .field :is(input, select, textarea) { width: 100%; min-height: 48px; padding: 12px; border: 1px solid var(--text-muted); border-radius: 12px; background: var(--surface); color: inherit; font: inherit; }
-.field [aria-invalid] { border-color: var(--danger); }
+.field :is(input, select, textarea)[aria-invalid] { border-color: var(--danger); }
+.field input[readonly] { border-color: var(--border); background: var(--surface-muted); }
+.checkbox { display: flex; align-items: center; gap: 12px; min-height: 48px; }
+.checkbox input { flex: none; width: 24px; height: 24px; accent-color: var(--accent); }
 
 .button { display: inline-flex; align-items: center; justify-content: center; min-height: 48px; padding: 8px 20px; border: 0; border-radius: 12px; background: var(--accent); color: var(--on-accent); font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
 .button:active { opacity: 0.7; }
 .button.secondary { background: var(--surface-muted); color: var(--text); }
+.button.plain { margin-block: -8px; background: none; color: var(--accent-text); }
 
 .notice { padding: 12px 16px; border-radius: 12px; background: var(--surface-muted); }
 .badge { display: inline-block; padding: 2px 8px; border-radius: 6px; background: var(--surface-muted); font-size: 0.8125rem; font-weight: 600; white-space: nowrap; }

@@ -21,7 +21,7 @@
         {% for key, url in [("imprint", settings.imprint_url), ("privacy", settings.privacy_url), ("terms", settings.terms_url)] if url %}
         <a href="{{ url }}">{{ t("pages." ~ key) }}</a>
         {% endfor %}
-        {% include "pages/templates/language_link.html" %}
+        {% block language_link %}{% include "pages/templates/language_link.html" %}{% endblock %}
       </footer>
     </div>
     {% endblock %}
