@@ -14,6 +14,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation takes longer than any statement of this application.
+SERVER_SETTINGS = {"timezone": "UTC", "jit": "off"}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -53,8 +55,7 @@ def create_engine(database_url: str, *, pool_size: int = 10) -> AsyncEngine:
         max_overflow=0,
         # Statement parameters hold personal data and would appear in logged exceptions.
         hide_parameters=True,
-        # JIT compilation takes longer than any statement of this application.
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": {"timezone": "UTC", "jit": "off"}},
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": SERVER_SETTINGS},
     )
 
 

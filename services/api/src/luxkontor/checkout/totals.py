@@ -9,12 +9,13 @@ from luxkontor.orders.values import OrderLine
 from luxkontor.pricing.rules import calculate_totals
 from luxkontor.pricing.service import PricedVariant, price_active_variants
 from luxkontor.stock.schemas import StockResponse
-from luxkontor.stock.service import list_stock
+from luxkontor.stock.service import lock_stock
 
 
 async def price_checkout_lines(
     session: AsyncSession, customer: Customer, lines: Sequence[CheckoutLine]
 ) -> CheckoutTotals:
+    """Price lines and lock their stock, so that two concurrent orders are not promised the same units."""
     article_nos = [line.article_no for line in lines]
     variants = await price_active_variants(
         session, article_nos, price_list_id=customer.company.price_list_id, language=customer.user.language
@@ -26,8 +27,8 @@ async def price_checkout_lines(
             details=UnavailableArticles(article_nos=unavailable_article_nos),
         )
 
-    stock = {item.article_no: item for item in await list_stock(session, article_nos)}
-    order_lines = [_create_order_line(line, variants[line.article_no], stock[line.article_no]) for line in lines]
+    stock = {item.article_no: item for item in await lock_stock(session, article_nos)}
+    order_lines = [_create_order_line(line, variants[line.article_no], stock.get(line.article_no)) for line in lines]
     vat_rate = customer.company.vat_rate
     totals = calculate_totals((line.unit_net * line.quantity for line in order_lines), vat_rate)
     return CheckoutTotals(
@@ -35,8 +36,8 @@ async def price_checkout_lines(
     )
 
 
-def _create_order_line(line: CheckoutLine, variant: PricedVariant, stock: StockResponse) -> OrderLine:
-    backorder_quantity = max(line.quantity - stock.available, 0)
+def _create_order_line(line: CheckoutLine, variant: PricedVariant, stock: StockResponse | None) -> OrderLine:
+    backorder_quantity = max(line.quantity - stock.available, 0) if stock else line.quantity
     return OrderLine(
         variant_id=variant.variant_id,
         article_no=line.article_no,
@@ -44,5 +45,5 @@ def _create_order_line(line: CheckoutLine, variant: PricedVariant, stock: StockR
         quantity=line.quantity,
         unit_net=variant.unit_net,
         backorder_quantity=backorder_quantity,
-        next_arrival=stock.next_arrival if backorder_quantity else None,
+        next_arrival=stock.next_arrival if stock and backorder_quantity else None,
     )

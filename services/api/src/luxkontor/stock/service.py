@@ -1,6 +1,6 @@
 from collections.abc import Collection, Sequence
 
-from sqlalchemy import any_, bindparam, func, select
+from sqlalchemy import Executable, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.catalog.models import Variant
@@ -16,18 +16,35 @@ STOCK_STATEMENT = (
     .outerjoin_from(Variant, StockLevel)
     .where(Variant.article_no == any_(bindparam("article_nos")))
 )
+LOCK_STOCK_STATEMENT = (
+    select(StockLevel.article_no, AVAILABLE_QUANTITY, StockLevel.next_arrival)
+    .where(StockLevel.article_no == any_(bindparam("article_nos")))
+    .order_by(StockLevel.article_no)
+    .with_for_update(key_share=True)
+)
 
 
 async def list_stock(session: AsyncSession, article_nos: Collection[str]) -> list[StockResponse]:
     """Return the stock of each known article in article_nos."""
-    rows = await session.execute(STOCK_STATEMENT, {"article_nos": list(article_nos)})
-    checked_at = get_current_time()
-    return [
-        StockResponse(article_no=article_no, available=available, next_arrival=next_arrival, checked_at=checked_at)
-        for article_no, available, next_arrival in rows
-    ]
+    return await _read_stock(session, STOCK_STATEMENT, article_nos)
+
+
+async def lock_stock(session: AsyncSession, article_nos: Collection[str]) -> list[StockResponse]:
+    """Return the stock of the article_nos that have a stock row, and lock those rows until the transaction ends."""
+    return await _read_stock(session, LOCK_STOCK_STATEMENT, article_nos)
 
 
 async def list_out_of_stock_article_nos(session: AsyncSession) -> Sequence[str]:
     statement = select(Variant.article_no).outerjoin(StockLevel).where(Variant.active, AVAILABLE_QUANTITY == 0)
     return (await session.scalars(statement)).all()
+
+
+async def _read_stock(
+    session: AsyncSession, statement: Executable, article_nos: Collection[str]
+) -> list[StockResponse]:
+    rows = await session.execute(statement, {"article_nos": list(article_nos)})
+    checked_at = get_current_time()
+    return [
+        StockResponse(article_no=article_no, available=available, next_arrival=next_arrival, checked_at=checked_at)
+        for article_no, available, next_arrival in rows
+    ]
