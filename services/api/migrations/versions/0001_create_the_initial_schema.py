@@ -225,7 +225,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_jobs_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
     )
-    op.create_index(op.f("ix_jobs_kind_run_at"), "jobs", ["kind", "run_at"], unique=False)
+    op.create_index(op.f("ix_jobs_kind_run_at_id"), "jobs", ["kind", "run_at", "id"], unique=False)
     op.create_index(op.f("ix_jobs_user_id"), "jobs", ["user_id"], unique=False)
     op.create_table(
         "login_sessions",

@@ -11,7 +11,7 @@ from luxkontor.database import Base
 
 class Job(Base):
     __tablename__ = "jobs"
-    __table_args__ = (Index(None, "kind", "run_at"),)
+    __table_args__ = (Index(None, "kind", "run_at", "id"),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     kind: Mapped[str]

@@ -4,7 +4,7 @@ from uuid import UUID
 
 import structlog
 from pydantic import BaseModel
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.database import SessionFactory
@@ -13,6 +13,16 @@ from luxkontor.jobs.models import Job
 # With the delay doubling from 1 s up to MAX_RETRY_DELAY, the last attempt runs after about 28 hours.
 MAX_ATTEMPT_COUNT = 40
 MAX_RETRY_DELAY = timedelta(hours=1)
+
+# The lock ends with the transaction, so a job is available again as soon as its worker dies. Unlike a row lock, it
+# does not make a request that deletes a user, and thus that user's jobs, wait for a slow handler.
+# OFFSET 0 keeps the planner from trying the lock before sorting, which would lock every due job.
+LOCK_NEXT_JOB_STATEMENT = text("""
+    SELECT id
+    FROM (SELECT id FROM jobs WHERE kind = :kind AND run_at <= now() ORDER BY run_at, id OFFSET 0) AS due_jobs
+    WHERE pg_try_advisory_xact_lock(hashtextextended('job:' || id, 0))
+    LIMIT 1
+""")
 
 JobHandler = Callable[[AsyncSession, Job], Awaitable[None]]
 
@@ -28,23 +38,16 @@ def get_retry_delay(attempt_count: int) -> timedelta:
 
 
 async def run_due_jobs(session_factory: SessionFactory, kind: str, handle_job: JobHandler) -> None:
-    """Run each due job of kind at least once.
-
-    A job's row stays locked while its handler runs, so the job becomes available again when the worker dies.
-    """
-    next_job = (
-        select(Job)
-        .where(Job.kind == kind, Job.run_at <= func.now())
-        .order_by(Job.run_at, Job.id)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
+    """Run each due job of kind at least once. Concurrent calls, in any process, run different jobs."""
     while True:
         async with session_factory.begin() as session:
-            job = await session.scalar(next_job)
-            if job is None:
+            job_id = await session.scalar(LOCK_NEXT_JOB_STATEMENT, {"kind": kind})
+            if job_id is None:
                 return
-            await _run_job(session, job, handle_job)
+            # Another worker may have finished or rescheduled the job between the snapshot and the lock.
+            job = await session.scalar(select(Job).where(Job.id == job_id, Job.run_at <= func.now()))
+            if job is not None:
+                await _run_job(session, job, handle_job)
 
 
 async def _run_job(session: AsyncSession, job: Job, handle_job: JobHandler) -> None:

@@ -1,6 +1,7 @@
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC
 
@@ -19,13 +20,24 @@ class PeriodicTask:
 
 async def run_periodic_tasks(tasks: list[PeriodicTask]) -> None:
     """Run each task now and then at its interval, until cancelled. A failed run is logged and does not stop it."""
+    active_runs: set[asyncio.Future[object]] = set()
+
+    async def run_task(task: PeriodicTask) -> None:
+        run = asyncio.ensure_future(task.function())
+        active_runs.add(run)
+        run.add_done_callback(active_runs.discard)
+        # APScheduler would log the cancellation at shutdown as a failed run.
+        with suppress(asyncio.CancelledError):
+            await run
+
     # APScheduler warns about every run that it skips because the previous one is still working.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
     for task in tasks:
         scheduler.add_job(
-            task.function,
+            run_task,
             "interval",
+            args=[task],
             seconds=task.interval_seconds,
             max_instances=task.concurrency,
             next_run_time=get_current_time(),
@@ -35,3 +47,5 @@ async def run_periodic_tasks(tasks: list[PeriodicTask]) -> None:
         await asyncio.Future()
     finally:
         scheduler.shutdown(wait=False)
+        # The shutdown cancels the runs. They must release their connections before the caller closes the pool.
+        await asyncio.gather(*active_runs, return_exceptions=True)

@@ -45,8 +45,11 @@ class SmtpMailSender:
         message["Subject"] = " ".join(mail.subject.split())
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=parseaddr(self._mail_from)[1].rpartition("@")[2])
-        message.set_content(mail.text)
-        message.add_alternative(mail.html, subtype="html")
+        # Suppresses automatic replies (RFC 3834).
+        message["Auto-Submitted"] = "auto-generated"
+        # The default encoding, 8bit, requires an SMTP extension that smtplib does not negotiate.
+        message.set_content(mail.text, cte="quoted-printable")
+        message.add_alternative(mail.html, subtype="html", cte="quoted-printable")
         return message
 
     def _open_connection(self) -> smtplib.SMTP:

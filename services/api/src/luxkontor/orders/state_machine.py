@@ -62,7 +62,9 @@ async def update_order_status(
 
 
 async def _enter_status(session: AsyncSession, order: Order, status: OrderStatus, tracking: Tracking | None) -> None:
-    await notify_order_status(session, order, status)
+    # Deferring the flush lets one INSERT write the push jobs and the mail job.
+    with session.no_autoflush:
+        await notify_order_status(session, order, status)
     await publish_event(session, order.company_id, ChangeEvent(type="orders_changed"))
 
     # All orders share this lock, so it is taken last and held only for the write and the commit.

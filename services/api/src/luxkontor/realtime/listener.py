@@ -8,10 +8,13 @@ import structlog
 from sqlalchemy import make_url
 
 from luxkontor.database import CONNECT_TIMEOUT_SECONDS
-from luxkontor.realtime.events import EVENT_CHANNEL, ChangeEvent
-from luxkontor.realtime.hub import EventHub
+from luxkontor.realtime.events import EVENT_CHANNEL
+from luxkontor.realtime.hub import SYNC_REQUIRED_MESSAGE, EventHub
 
+LISTENER_APPLICATION_NAME = "luxkontor-event-listener"
 RECONNECT_DELAY_SECONDS = 0.5
+HEALTH_CHECK_INTERVAL_SECONDS = 5
+COMMAND_TIMEOUT_SECONDS = 5
 
 logger = structlog.get_logger()
 
@@ -33,7 +36,8 @@ async def _listen_with_reconnect(database_url: str, hub: EventHub) -> None:
     while True:
         try:
             await _listen_until_disconnect(dsn, hub)
-        except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        # If this task ended, the sockets of this process would stay open and receive nothing.
+        except Exception as error:
             logger.warning("event_listener_failed", error_type=type(error).__name__)
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
@@ -43,13 +47,23 @@ async def _listen_until_disconnect(dsn: str, hub: EventHub) -> None:
         topic, message = payload.split(" ", 1)
         hub.dispatch_message(UUID(topic), message)
 
-    connection = await asyncpg.connect(dsn, timeout=CONNECT_TIMEOUT_SECONDS)
+    connection = await asyncpg.connect(
+        dsn,
+        timeout=CONNECT_TIMEOUT_SECONDS,
+        command_timeout=COMMAND_TIMEOUT_SECONDS,
+        server_settings={"application_name": LISTENER_APPLICATION_NAME},
+    )
     try:
         disconnected = asyncio.Event()
         connection.add_termination_listener(lambda _: disconnected.set())
         await connection.add_listener(EVENT_CHANNEL, forward_payload)
         # PostgreSQL does not store the events that were published while no listener was connected.
-        hub.broadcast_message(ChangeEvent(type="sync_required").model_dump_json())
-        await disconnected.wait()
+        hub.broadcast_message(SYNC_REQUIRED_MESSAGE)
+        while not disconnected.is_set():
+            # A connection that the network dropped raises no error until a command times out.
+            await connection.execute("SELECT 1")
+            with suppress(TimeoutError):
+                async with asyncio.timeout(HEALTH_CHECK_INTERVAL_SECONDS):
+                    await disconnected.wait()
     finally:
         connection.terminate()
