@@ -10,6 +10,7 @@ from dev.server.seed import rows
 from dev.server.seed.catalogs import build_sample_catalog, generate_catalog
 from dev.server.seed.orders import seed_orders
 from dev.server.seed.products import SeedProduct
+from dev.server.staff import seed_staff
 from luxkontor.accounts.models import Company
 from luxkontor.catalog.models import Category, Product, Variant
 from luxkontor.change_feed import CHANGE_NUMBERS
@@ -31,6 +32,7 @@ async def seed_database(database_name: str, *, product_count: int | None = None)
             products = build_sample_catalog() if product_count is None else generate_catalog(product_count)
             await _insert_catalog(session, products)
             users = await seed_accounts(session)
+            await seed_staff(session)
             if product_count is None:
                 await seed_orders(session, users)
     finally:

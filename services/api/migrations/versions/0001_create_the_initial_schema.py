@@ -12,6 +12,18 @@ def upgrade() -> None:
     op.execute("CREATE SEQUENCE change_numbers")
     op.execute("CREATE SEQUENCE order_numbers")
     op.create_table(
+        "api_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("key_suffix", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_api_keys_key_hash")),
+        sa.UniqueConstraint("name", name=op.f("uq_api_keys_name")),
+    )
+    op.create_table(
         "categories",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("parent_id", sa.Uuid(), nullable=True),
@@ -49,6 +61,17 @@ def upgrade() -> None:
         "customer_prices",
         ["price_list_id", "change_number"],
         unique=False,
+    )
+    op.create_table(
+        "news_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title_de", sa.Text(), nullable=False),
+        sa.Column("body_de", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("body_en", sa.Text(), nullable=False),
+        sa.Column("recipient_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_news_items")),
     )
     op.create_table(
         "rate_limit_counters",

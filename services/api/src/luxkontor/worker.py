@@ -6,6 +6,7 @@ from functools import partial
 from luxkontor.accounts.cleanup import delete_expired_account_data
 from luxkontor.accounts.link_requests import process_link_requests
 from luxkontor.analytics.service import delete_expired_events
+from luxkontor.backoffice.news import deliver_queued_news
 from luxkontor.cart.changes import delete_old_cart_changes
 from luxkontor.database import SessionFactory, create_engine, create_session_factory
 from luxkontor.jobs.scheduler import PeriodicTask, run_periodic_tasks
@@ -25,6 +26,7 @@ PUSH_CONCURRENCY = 8
 def create_tasks(settings: Settings, services: Services, session_factory: SessionFactory) -> list[PeriodicTask]:
     return [
         PeriodicTask(partial(send_queued_mail, session_factory, services.mail_sender), interval_seconds=1),
+        PeriodicTask(partial(deliver_queued_news, session_factory), interval_seconds=1),
         PeriodicTask(partial(process_link_requests, session_factory, settings.public_url), interval_seconds=1),
         PeriodicTask(partial(delete_expired_account_data, session_factory), interval_seconds=900),
         PeriodicTask(partial(delete_expired_events, session_factory), interval_seconds=3600),

@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from fastapi import Request, Response
 from fastapi.responses import RedirectResponse
 
+from luxkontor.backoffice.forms import FormState
 from luxkontor.localization import load_messages
 from luxkontor.pages.cookies import set_cookie
 from luxkontor.pages.rendering import render_page
@@ -31,3 +32,8 @@ def render_staff_page(
     if has_flash:
         response.delete_cookie(FLASH_COOKIE_NAME)
     return response
+
+
+def render_form_page(request: Request, template_name: str, form: FormState, context: Mapping[str, object]) -> Response:
+    status_code = 422 if form.errors else 200
+    return render_staff_page(request, template_name, {"form": form, **context}, status_code=status_code)

@@ -16,6 +16,7 @@
       {% for section, icon_name in sections %}
       <a href="/backoffice/{{ section }}" {% if section == current_section %}aria-current="page"{% endif %}>
         {{ render_icon(icon_name) }}{{ t("backoffice." ~ section.replace("-", "_")) }}
+        {% if request.state.task_counts.get(section) %}<span class="count">{{ format_number(request.state.task_counts[section]) }}</span>{% endif %}
       </a>
       {% endfor %}
     </nav>
