@@ -1,9 +1,10 @@
 from fastapi import APIRouter
 
-from dev.server.routes import analytics, orders, overview, users
+from dev.server.routes import analytics, events, orders, overview, users
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 router.include_router(overview.router)
 router.include_router(users.router)
 router.include_router(orders.router)
 router.include_router(analytics.router)
+router.include_router(events.router)
