@@ -25,7 +25,6 @@ PUSH_CONCURRENCY = 8
 
 def create_tasks(settings: Settings, services: Services, session_factory: SessionFactory) -> list[PeriodicTask]:
     return [
-        PeriodicTask(partial(send_queued_mail, session_factory, services.mail_sender), interval_seconds=1),
         PeriodicTask(partial(deliver_queued_news, session_factory), interval_seconds=1),
         PeriodicTask(partial(process_link_requests, session_factory, settings.public_url), interval_seconds=1),
         PeriodicTask(partial(delete_expired_account_data, session_factory), interval_seconds=900),
@@ -38,7 +37,6 @@ def create_tasks(settings: Settings, services: Services, session_factory: Sessio
             interval_seconds=1,
             concurrency=2,
         ),
-        PeriodicTask(partial(delete_expired_events, session_factory), interval_seconds=3600),
         PeriodicTask(
             partial(send_order_pushes, session_factory, services.push_gateway),
             interval_seconds=0.25,
