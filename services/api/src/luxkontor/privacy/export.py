@@ -24,6 +24,7 @@ SECRET_COLUMNS = {
     "login_sessions.previous_refresh_token_hash",
     "login_sessions.refresh_token_hash",
     "projects.share_token",
+    "push_tokens.token",
     "users.password_hash",
 }
 

@@ -8,8 +8,10 @@
 {% call fields.render_form() %}
   {% if not user.email_verified_at %}
   <p>
-    <strong>{{ user.display_name }}</strong><br>
-    <span class="muted">{{ [user.requested_company_name, user.requested_customer_number] | select | join(" · ") }}</span>
+    <strong>{{ user.display_name }}</strong>
+    {% for detail in [user.requested_company_name, user.requested_customer_number] if detail %}
+    <br><span class="muted">{{ detail }}</span>
+    {% endfor %}
   </p>
   {% endif %}
   {# A password manager stores the new password under this field's value. #}

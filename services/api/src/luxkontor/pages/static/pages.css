@@ -48,7 +48,7 @@ a { color: var(--accent-text); font-weight: 600; }
 .field label { font-size: 0.875rem; font-weight: 600; }
 .field :is(input, select, textarea) { width: 100%; min-height: 48px; padding: 12px; border: 1px solid var(--text-muted); border-radius: 12px; background: var(--surface); color: inherit; font: inherit; }
 .field :is(input, select, textarea)[aria-invalid] { border-color: var(--danger); }
-.field input[readonly] { border-color: var(--border); background: var(--surface-muted); }
+.field input[readonly] { border-color: var(--border); background: var(--surface-muted); text-overflow: ellipsis; }
 .checkbox { display: flex; align-items: center; gap: 12px; min-height: 48px; }
 .checkbox input { flex: none; width: 24px; height: 24px; accent-color: var(--accent); }
 
