@@ -29,3 +29,7 @@ def find_texts(response, xpath):
 
 def find_messages(response):
     return find_texts(response, "//*[@role='status' or @role='alert']")
+
+
+def find_row_links(response):
+    return find_texts(response, "//tbody//a")

@@ -30,9 +30,13 @@ class ErpOrder(OrderResponse):
     ordered_by: ErpContact | None = Field(description="Null after the user has deleted the account.")
 
 
+class ErpTracking(ErpRequest, Tracking):
+    """Replaces all stored tracking details."""
+
+
 class ErpStatusUpdate(ErpRequest):
     status: FulfillmentStatus
-    tracking: Tracking | None = Field(default=None, description="Allowed only with the status shipped.")
+    tracking: ErpTracking | None = Field(default=None, description="Allowed only with the status shipped.")
 
     @model_validator(mode="after")
     def check_tracking_status(self) -> Self:
@@ -61,7 +65,7 @@ class ErpStockUpdate(ErpRequest):
 class ErpPriceItem(ErpRequest):
     price_list_id: Annotated[str, limit_text(64, min_length=1)]
     article_no: ArticleNo
-    net_price: Annotated[Money, Field(ge=0, le=MAX_NET_PRICE)] | None = Field(description="Null removes the price.")
+    net_price: Annotated[Money, Field(gt=0, le=MAX_NET_PRICE)] | None = Field(description="Null removes the price.")
     valid_until: date | None = None
 
 

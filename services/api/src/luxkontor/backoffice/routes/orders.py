@@ -75,9 +75,8 @@ async def submit_order_status(request: Request, session: DatabaseSession, order_
     fields, form = await read_form(request, StatusForm)
     if fields is None:
         return await render_order_page(request, session, order_id, form)
-    tracking = Tracking.model_validate(fields.model_dump())
     try:
-        await set_fulfillment_status(session, order_id=order_id, status=fields.status, tracking=tracking)
+        await set_fulfillment_status(session, order_id=order_id, status=fields.status, tracking=fields)
     except InvalidTransitionError:
         return redirect_with_flash(request, request.url.path, "order_status_error")
     return redirect_with_flash(request, request.url.path, f"order_{fields.status}")

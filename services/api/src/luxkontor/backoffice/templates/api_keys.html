@@ -19,7 +19,7 @@
     <p>{{ t("backoffice.created_at", time=format_datetime(api_key.created_at)) }}</p>
     <p>{{ t("backoffice.last_used_at", time=format_datetime(api_key.last_used_at)) if api_key.last_used_at else t("backoffice.never_used") }}</p>
   </td>
-  <td class="end">
+  <td class="end corner">
     {{ render_confirmation("revoke-" ~ api_key.id, t("backoffice.revoke"), t("backoffice.revoke_title", name=api_key.name), t("backoffice.revoke_text"), "/backoffice/api-keys/" ~ api_key.id ~ "/revoke") }}
   </td>
   {% endcall %}

@@ -102,6 +102,7 @@ tr:has(.row-link):hover { background: var(--background); }
 a.mono { font-weight: 400; }
 
 @media (min-width: 60rem) {
+  .shell { background: linear-gradient(to right, var(--surface) calc(15.5rem - 1px), var(--border) 0 15.5rem, transparent 0); }
   .menu-button { display: none; }
   .menu { position: static; display: flex; flex: 1; flex-direction: column; justify-content: space-between; width: auto; overflow: visible; }
 }
@@ -119,10 +120,13 @@ a.mono { font-weight: 400; }
 
 @media (max-width: 46rem) {
   .filters:has([type="date"]) .search-field { flex-basis: 100%; }
+  .chips a { flex: auto; justify-content: center; padding: 0 10px; }
   .stacking, .stacking tbody { display: block; }
   .stacking :is(thead, .optional) { display: none; }
   .stacking tr { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 8px 12px; padding: 12px 16px; }
   .stacking tr:first-child { border-top: 0; }
   .stacking td { min-width: 0; padding: 0; }
   .stacking td:is(:first-child, .full-width) { flex-basis: 100%; }
+  .stacking tr:has(.corner) td:first-child { flex: 1 1 calc(100% - 9.75rem); order: -1; }
+  .stacking .corner { flex-basis: 9rem; order: -1; }
 }

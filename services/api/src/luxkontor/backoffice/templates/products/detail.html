@@ -11,7 +11,7 @@
 {% endcall %}
 {% endblock %}
 {% block content %}
-<p class="muted"><span class="mono">{{ product.article_no }}</span> · {{ category["name_" ~ language] }} · {{ t("backoffice.updated_at", time=format_datetime(product.updated_at)) }}</p>
+<p class="caption"><span class="mono">{{ product.article_no }}</span> · {{ category["name_" ~ language] }} · {{ t("backoffice.updated_at", time=format_datetime(product.updated_at)) }}</p>
 {% include "backoffice/templates/products/media.html" %}
 <h2>{{ t("backoffice.variants") }}</h2>
 {% call(variant) render_table(product.variants, ["article_no", "status", "stock", "list_price", "action"], end_column_count=3) %}
@@ -23,7 +23,7 @@
 <td>{{ render_status_badge("active" if variant.active else "inactive") }}</td>
 <td class="end amount muted">{{ t("backoffice.available", quantity=format_number(available_quantities[variant.article_no])) }}</td>
 <td class="end amount"><strong>{{ format_money(product.list_price + variant.price_delta) }}</strong></td>
-<td class="end">
+<td class="end corner">
   {% call render_form(action=request.url.path ~ "/variants/" ~ variant.id ~ "/active") %}
   <button class="button secondary" name="active" value="{{ not variant.active }}" aria-label="{{ label }}: {{ variant.article_no }}">{{ label }}</button>
   {% endcall %}
