@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Iterator
 from itertools import chain
 
@@ -8,6 +9,7 @@ from dev.server.accounts import seed_accounts
 from dev.server.databases import get_database_url
 from dev.server.seed import rows
 from dev.server.seed.catalogs import build_sample_catalog, generate_catalog
+from dev.server.seed.media.assignment import assign_datasheets, assign_images
 from dev.server.seed.orders import seed_orders
 from dev.server.seed.products import SeedProduct
 from dev.server.staff import seed_staff
@@ -29,14 +31,21 @@ async def seed_database(database_name: str, *, product_count: int | None = None)
         async with create_session_factory(engine).begin() as session:
             if await session.scalar(select(Company.id).limit(1)) is not None:
                 return
-            products = build_sample_catalog() if product_count is None else generate_catalog(product_count)
-            await _insert_catalog(session, products)
+            await _insert_catalog(session, await asyncio.to_thread(_prepare_products, product_count))
             users = await seed_accounts(session)
             await seed_staff(session)
             if product_count is None:
                 await seed_orders(session, users)
     finally:
         await engine.dispose()
+
+
+def _prepare_products(product_count: int | None) -> list[SeedProduct]:
+    products = build_sample_catalog() if product_count is None else generate_catalog(product_count)
+    assign_images(products)
+    if product_count is None:
+        assign_datasheets(products)
+    return products
 
 
 async def _insert_catalog(session: AsyncSession, products: list[SeedProduct]) -> None:

@@ -46,7 +46,7 @@ class Model(BaseModel):
 
 
 class Family(BaseModel):
-    """drawing names a template in drawings/families. The first beam angle belongs to the default variant."""
+    """drawing names a template in media/templates/families. The first beam angle belongs to the default variant."""
 
     drawing: str
     category: Translation

@@ -1,0 +1,1 @@
+"""Illustrations and datasheets of the sample catalog."""
