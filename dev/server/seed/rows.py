@@ -4,18 +4,21 @@ import json
 from collections.abc import Iterator
 from datetime import date, timedelta
 from decimal import Decimal
+from functools import cache
 from random import Random
 from uuid import NAMESPACE_URL, UUID, uuid5
 
 from dev.server.seed.families import PRODUCT_RANGES, Translation
 from dev.server.seed.fixed_values import AVAILABLE_QUANTITIES, CUSTOMER_PRICES, FIXED_ARTICLE_NOS
-from dev.server.seed.products import PRICE_STEP, SPEC_UNITS, SeedProduct
+from dev.server.seed.products import PRICE_STEP, SPEC_UNITS, SeedProduct, VariantOptions
 from luxkontor.localization import get_business_date
 
 Row = dict[str, object]
 
 # The share of the products that each price list covers, and its discounts in percent.
 PRICE_LISTS = {"INSTALLER": (0.4, (15, 18, 20, 22)), "PLANNER": (0.25, (8, 10, 12))}
+# The percentage of the variants with no, little and plenty of stock.
+STOCK_WEIGHTS = {range(1): 8, range(1, 10): 12, range(25, 600): 80}
 
 
 def create_category_rows() -> Iterator[Row]:
@@ -50,15 +53,13 @@ def create_variant_rows(products: list[SeedProduct]) -> Iterator[Row]:
     for product in products:
         product_id = _derive_id("products", product.article_no)
         for index, variant in enumerate(product.variants):
-            color, color_temperature, beam_angle = variant.options
-            attributes = {"color": color, "colorTemperature": color_temperature, "beamAngle": beam_angle}
             carton = {"gtin": variant.carton_gtin, "quantity": product.family.carton_quantity}
             yield {
                 "id": _derive_id("variants", variant.article_no),
                 "product_id": product_id,
                 "article_no": variant.article_no,
                 "ean": variant.ean,
-                "attributes": json.dumps(attributes),
+                "attributes": _serialize_attributes(variant.options),
                 "packagings": json.dumps([carton] if variant.carton_gtin else []),
                 "price_delta": variant.price_delta,
                 "successor_article_no": variant.successor_article_no,
@@ -71,9 +72,10 @@ def create_variant_rows(products: list[SeedProduct]) -> Iterator[Row]:
 
 def create_stock_rows(products: list[SeedProduct]) -> Iterator[Row]:
     random = Random("stock")
-    for variant in (item for product in products for item in product.variants if not item.successor_article_no):
-        [random_quantity] = random.choices([0, random.randint(1, 9), random.randint(25, 600)], weights=[8, 12, 80])
-        quantity = AVAILABLE_QUANTITIES.get(variant.article_no, random_quantity)
+    variants = [item for product in products for item in product.variants if not item.successor_article_no]
+    quantity_ranges = random.choices(list(STOCK_WEIGHTS), list(STOCK_WEIGHTS.values()), k=len(variants))
+    for variant, quantity_range in zip(variants, quantity_ranges, strict=True):
+        quantity = AVAILABLE_QUANTITIES.get(variant.article_no, random.choice(quantity_range))
         next_arrival = None if quantity else _get_relative_date(random.randint(7, 35))
         yield {"article_no": variant.article_no, "on_hand_quantity": quantity, "next_arrival": next_arrival}
 
@@ -106,6 +108,12 @@ def _generate_prices(products: list[SeedProduct]) -> Iterator[tuple[str, str, De
 def _create_category_row(name: Translation, index: int, *, parent_id: UUID | None) -> Row:
     category_id = _derive_id("categories", name.en)
     return {"id": category_id, "parent_id": parent_id, "name_de": name.de, "name_en": name.en, "sort": index}
+
+
+@cache
+def _serialize_attributes(options: VariantOptions) -> str:
+    color, color_temperature, beam_angle = options
+    return json.dumps({"color": color, "colorTemperature": color_temperature, "beamAngle": beam_angle})
 
 
 def _derive_id(table_name: str, key: str) -> UUID:
