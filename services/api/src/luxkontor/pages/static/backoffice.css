@@ -52,6 +52,9 @@ progress { width: 100%; accent-color: var(--accent); }
 .dialog { width: min(28rem, 100vw - 32px); margin: auto; padding: 24px; color: var(--text); text-align: left; }
 .dialog .button { flex: auto; }
 .dialog::backdrop, .menu::backdrop { background: rgb(15 17 21 / 55%); }
+/* A popover is not modal, so a click on its backdrop would also reach the button underneath. */
+body:has(:popover-open) { pointer-events: none; }
+:popover-open { pointer-events: auto; }
 
 .filters { display: flex; flex-wrap: wrap; align-items: end; gap: 8px; }
 .filters .field { flex: 1 1 9rem; min-width: 0; }
@@ -86,7 +89,7 @@ progress { width: 100%; accent-color: var(--accent); }
 .gallery img { display: block; width: 100%; aspect-ratio: 1; border: 1px solid var(--border); border-radius: 12px; background: var(--surface-muted); object-fit: contain; }
 .gallery .row { gap: 4px; margin-top: 8px; }
 .news-text { align-items: start; padding: 12px; border-radius: 12px; background: var(--background); }
-.secret { padding: 12px; border-radius: 8px; background: var(--surface); color: var(--text); user-select: all; }
+.secret { padding: 12px; border-radius: 8px; background: var(--surface); color: var(--text); word-break: break-all; user-select: all; }
 
 .table-card { position: relative; padding: 0; overflow-x: auto; }
 table { width: 100%; border-collapse: collapse; }
@@ -120,7 +123,8 @@ a.mono { font-weight: 400; }
 
 @media (max-width: 46rem) {
   .filters:has([type="date"]) .search-field { flex-basis: 100%; }
-  .chips a { flex: auto; justify-content: center; padding: 0 10px; }
+  .chips { flex-wrap: nowrap; margin: -4px -16px; padding: 4px 16px; overflow-x: auto; scroll-padding-inline: 48px; white-space: nowrap; }
+  .chips a[aria-current] { scroll-initial-target: nearest; }
   .stacking, .stacking tbody { display: block; }
   .stacking :is(thead, .optional) { display: none; }
   .stacking tr { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 8px 12px; padding: 12px 16px; }

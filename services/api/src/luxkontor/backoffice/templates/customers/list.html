@@ -19,6 +19,6 @@
   {% endif %}
 </td>
 <td class="optional muted amount">{{ format_datetime(user.created_at) }}</td>
-<td class="end">{{ render_status_badge(status) }}</td>
+<td class="end corner">{{ render_status_badge(status) }}</td>
 {% endcall %}
 {% endblock %}
