@@ -9,7 +9,7 @@ from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from luxkontor.catalog.media import StoredImage, store_image
+from luxkontor.catalog.media import MEDIA_PATH, StoredImage, store_image
 from luxkontor.catalog.models import Product
 from luxkontor.catalog.service import lock_catalog
 from luxkontor.errors import ApiError, NotFoundError
@@ -93,5 +93,5 @@ async def _replace_image_urls(media_directory: Path, product: Product, image_url
 
 
 def _create_thumbnail(media_directory: Path, image_url: str) -> str:
-    content = (media_directory / Path(image_url).name).read_bytes()
+    content = (media_directory / Path(image_url).relative_to(MEDIA_PATH)).read_bytes()
     return store_image(media_directory, content).thumbnail_url
