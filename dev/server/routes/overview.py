@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from dev.server.accounts import ACCOUNTS, TEST_PASSWORD
 from dev.server.seed.labels import create_sample_labels
+from dev.server.staff import ERP_API_KEY, STAFF_EMAIL
 from luxkontor.accounts.models import Company, User, UserRole
 from luxkontor.database import DatabaseSession
 from luxkontor.dependencies import AppSettings
@@ -27,6 +28,8 @@ async def show_overview(request: Request, session: DatabaseSession, settings: Ap
     html = TEMPLATES.get_template("overview.html").render(
         accounts=ACCOUNTS,
         password=TEST_PASSWORD,
+        staff_email=STAFF_EMAIL,
+        erp_api_key=ERP_API_KEY,
         labels=create_sample_labels(settings.public_url),
         orders=(await session.execute(orders.limit(MAX_ROW_COUNT))).all(),
         transitions=ALLOWED_TRANSITIONS,

@@ -71,6 +71,7 @@
       {% endfor %}
       {% endcall %}
       <p class="notice">Password: <span class="mono">{{ password }}</span></p>
+      <p class="notice"><a href="/backoffice">Back office</a>: <span class="mono">{{ staff_email }}</span>, same password<br>ERP key: <span class="mono">{{ erp_api_key }}</span></p>
     </section>
 
     <section class="stack">
