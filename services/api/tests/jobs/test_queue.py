@@ -9,7 +9,7 @@ from luxkontor.accounts.models import User
 from luxkontor.database import get_current_time
 from luxkontor.jobs.models import Job
 from luxkontor.jobs.queue import MAX_ATTEMPT_COUNT, enqueue_job, get_retry_delay, run_due_jobs
-from tests.jobs.concurrency import SuspensionPoint
+from tests.jobs.concurrency import SuspensionPoint, wait_until_blocked
 
 
 class Payload(BaseModel):
@@ -115,3 +115,23 @@ async def test_running_job_does_not_block_deletion_of_its_user(session_factory, 
             await session.execute(delete(User))
 
         assert await list_jobs(session_factory) == []
+
+
+async def test_request_that_deletes_running_job_does_not_deadlock(session_factory, customer):
+    await enqueue_jobs(session_factory, 1)
+    suspension_point = SuspensionPoint()
+
+    async def lock_user(session, job):
+        await session.execute(select(User.id).with_for_update())
+        await suspension_point.suspend_caller()
+
+    async def delete_job_and_user():
+        async with session_factory.begin() as session:
+            await session.execute(delete(Job))
+            return (await session.execute(delete(User))).rowcount
+
+    async with suspension_point.run_suspended(run_due_jobs(session_factory, "test", lock_user)):
+        request = asyncio.create_task(delete_job_and_user())
+        await wait_until_blocked(session_factory, request)
+
+    assert await request == 1

@@ -12,13 +12,13 @@ from tests.notifications.api_calls import read_feed_values, register_token
 from tests.realtime.servers import serve_app
 
 
-async def send_push(gateway_app, **options):
+async def send_push(gateway_app, *, user_info="", **options):
     notification = Notification(
         id=uuid4(), user_id=uuid4(), kind="news", title="", body="", read=False, muted=False, at=get_current_time()
     )
     push = Push(NotificationResponse.model_validate(notification), PushPlatform.IOS, "token-1", unread_count=1)
     async with serve_app(gateway_app) as address:
-        return await GorushPushGateway(f"http://{address}", "com.luxkontor.app", **options).send_push(push)
+        return await GorushPushGateway(f"http://{user_info}{address}", "com.luxkontor.app", **options).send_push(push)
 
 
 def create_failure_response(error):
@@ -100,6 +100,18 @@ async def test_uncounted_push_means_platform_disabled():
 async def test_response_of_other_service_is_an_error():
     with pytest.raises(PushGatewayError, match="ValidationError"):
         await send_push(HTMLResponse("<h1>Welcome</h1>"))
+
+
+async def test_credentials_in_url_are_sent_as_basic_authentication(fake_gateway):
+    headers = {}
+
+    async def record_headers(scope, receive, send):
+        headers.update(scope["headers"])
+        await fake_gateway.app(scope, receive, send)
+
+    await send_push(record_headers, user_info="user:password@")
+
+    assert headers[b"authorization"] == b"Basic dXNlcjpwYXNzd29yZA=="
 
 
 async def test_unresponsive_gateway_times_out():

@@ -175,6 +175,12 @@ async def test_session_expiry_closes_socket(customer_client, open_socket, commit
     assert await receive_close_code(socket) == 4401
 
 
+async def test_account_deletion_closes_socket(customer_client, socket):
+    await customer_client.delete("/me")
+
+    assert await receive_close_code(socket) == 4401
+
+
 async def test_deletion_without_event_closes_socket(customer_client, open_socket, commit_statement, monkeypatch):
     monkeypatch.setattr("luxkontor.notifications.event_stream.MAX_ACCESS_AGE_SECONDS", 0.05)
     socket = await open_socket(customer_client)

@@ -64,4 +64,6 @@ async def _run_job(session: AsyncSession, job: Job, handle_job: JobHandler) -> N
             )
             return
         logger.error("job_abandoned", job_id=job_id, kind=kind)
-    await session.execute(delete(Job).where(Job.id == job_id))
+    # A locked row is being deleted by a request, which may in turn wait for a lock that the handler took.
+    unlocked_job_id = select(Job.id).where(Job.id == job_id).with_for_update(skip_locked=True)
+    await session.execute(delete(Job).where(Job.id.in_(unlocked_job_id)))

@@ -41,7 +41,7 @@
     {% for line in order.lines %}
       <tr>
         <td style="{{ line_cell }}">
-          <strong style="font-weight: 600">{{ line.name }}</strong>
+          <strong style="font-weight: 600; hyphens: auto">{{ line.name }}</strong>
           <div style="{{ caption }}; {{ mono }}">{{ line.article_no }}</div>
           {% if status == "received" %}
             <div style="{{ caption }}">{{ format_number(line.quantity) }} × {{ format_money(line.unit_net) }}</div>
