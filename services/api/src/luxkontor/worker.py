@@ -9,6 +9,8 @@ from luxkontor.analytics.service import delete_expired_events
 from luxkontor.backoffice.news import deliver_queued_news
 from luxkontor.cart.changes import delete_old_cart_changes
 from luxkontor.database import SessionFactory, create_engine, create_session_factory
+from luxkontor.imports.runs.jobs import run_import_jobs
+from luxkontor.imports.runs.service import discard_expired_runs
 from luxkontor.jobs.scheduler import PeriodicTask, run_periodic_tasks
 from luxkontor.logs import configure_logging
 from luxkontor.mail.service import send_queued_mail
@@ -28,6 +30,8 @@ def create_tasks(settings: Settings, services: Services, session_factory: Sessio
         PeriodicTask(partial(deliver_queued_news, session_factory), interval_seconds=1),
         PeriodicTask(partial(process_link_requests, session_factory, settings.public_url), interval_seconds=1),
         PeriodicTask(partial(delete_expired_account_data, session_factory), interval_seconds=900),
+        PeriodicTask(partial(run_import_jobs, session_factory, settings), interval_seconds=0.5),
+        PeriodicTask(partial(discard_expired_runs, session_factory), interval_seconds=3600),
         PeriodicTask(partial(delete_expired_events, session_factory), interval_seconds=3600),
         PeriodicTask(
             partial(send_queued_mail, session_factory, services.mail_sender), interval_seconds=1, concurrency=2

@@ -1,0 +1,1 @@
+"""Merges the records of a catalog file into the stored products."""

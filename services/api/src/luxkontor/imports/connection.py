@@ -1,0 +1,16 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from luxkontor.database import SessionFactory, create_engine, create_session_factory
+from luxkontor.tables import load_metadata
+
+
+@asynccontextmanager
+async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
+    """Connect a process that runs one import."""
+    load_metadata()
+    engine = create_engine(database_url)
+    try:
+        yield create_session_factory(engine)
+    finally:
+        await engine.dispose()

@@ -1,0 +1,1 @@
+"""Imports that the back office uploads and the worker runs."""

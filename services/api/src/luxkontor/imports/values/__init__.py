@@ -1,0 +1,1 @@
+"""Parsers for single values. Each takes a non-empty cell and returns its value or raises InputError."""
