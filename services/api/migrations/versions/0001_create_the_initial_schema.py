@@ -63,6 +63,44 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "import_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("catalog", "prices", "stock", name="importkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("staff_email", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "checking",
+                "checked",
+                "unchanged",
+                "invalid",
+                "applying",
+                "applied",
+                "discarded",
+                "failed",
+                name="runstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("skip_invalid_rows", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("read_row_count", sa.Integer(), nullable=False),
+        sa.Column("media_file_count", sa.Integer(), nullable=False),
+        sa.Column("processed_row_count", sa.Integer(), nullable=False),
+        sa.Column("row_counts", postgresql.JSONB(), nullable=True),
+        sa.Column("summaries", postgresql.JSONB(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_runs")),
+    )
+    op.create_index(op.f("ix_import_runs_created_at"), "import_runs", ["created_at"], unique=False)
+    op.create_table(
         "news_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title_de", sa.Text(), nullable=False),
@@ -103,6 +141,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
     )
     op.create_index(op.f("ix_addresses_company_id"), "addresses", ["company_id"], unique=False)
+    op.create_table(
+        "import_upload_chunks",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Enum("data", "media", name="uploadrole", native_enum=False, length=32), nullable=False),
+        sa.Column("chunk_index", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["import_runs.id"], name=op.f("fk_import_upload_chunks_run_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("run_id", "role", "chunk_index", name=op.f("pk_import_upload_chunks")),
+    )
     op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),

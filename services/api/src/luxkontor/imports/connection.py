@@ -1,6 +1,8 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+from sqlalchemy.exc import ArgumentError
+
 from luxkontor.database import SessionFactory, create_engine, create_session_factory
 from luxkontor.tables import load_metadata
 
@@ -9,7 +11,10 @@ from luxkontor.tables import load_metadata
 async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
     """Connect a process that runs one import."""
     load_metadata()
-    engine = create_engine(database_url)
+    try:
+        engine = create_engine(database_url)
+    except (ArgumentError, ValueError):
+        raise SystemExit("DATABASE_URL must have the form postgresql://USER:PASSWORD@HOST:PORT/DATABASE") from None
     try:
         yield create_session_factory(engine)
     finally:

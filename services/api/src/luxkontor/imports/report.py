@@ -58,6 +58,8 @@ class Record:
     row: int
     # Parsed values by column key. An empty cell is None; an absent column or an invalid cell has no entry.
     values: dict[str, Any] = field(default_factory=dict)
+    # The name of an article that has no German one. It names a new product, but never replaces a stored name.
+    fallback_name: str = ""
     status: RowStatus = RowStatus.UNCHANGED
     changes: tuple[Change, ...] = ()
     errors: tuple[Finding, ...] = ()

@@ -7,6 +7,7 @@ from luxkontor.backoffice.routes import (
     api_keys,
     companies,
     customers,
+    imports,
     news,
     orders,
     product_media,
@@ -26,6 +27,7 @@ staff_router.include_router(customers.router)
 staff_router.include_router(companies.router)
 staff_router.include_router(products.router)
 staff_router.include_router(product_media.router)
+staff_router.include_router(imports.router)
 staff_router.include_router(news.router)
 staff_router.include_router(api_keys.router)
 staff_router.include_router(account.router)

@@ -58,8 +58,7 @@ def _read_texts(record: Record, article: Element, defaults: CatalogDefaults) -> 
     _set_value(record, "nameDe", names.get(Language.DE, ""))
     _set_value(record, "nameEn", names.get(Language.EN, ""))
     if names and Language.DE not in names:
-        # Names a new product without replacing the German name of a stored one.
-        record.values["fallbackName"] = parse_text(names.get(Language.EN) or next(iter(names.values())))
+        record.fallback_name = parse_text(names.get(Language.EN) or next(iter(names.values())))
 
     descriptions = find_translations(article, defaults, DETAILS, "DESCRIPTION_LONG")
     _set_value(record, "descriptionDe", _remove_html(descriptions.get(Language.DE, "")))

@@ -37,7 +37,6 @@ def describe_changes(
 def _complete_values(record: Record, product: ProductState) -> None:
     """Add the values that identify an article in a report, where the file does not state them."""
     values = record.values
-    values.pop("fallbackName", None)
     values["nameDe"] = values.get("nameDe") or product.name_de
     values["nameEn"] = values.get("nameEn") or product.name_en
     if variant := product.variants.get(record.article_no):

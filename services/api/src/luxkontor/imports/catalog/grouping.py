@@ -100,12 +100,15 @@ def _check_price(record: Record, *, is_stored: bool) -> None:
 
 def _check_new_product_name(records: list[Record]) -> None:
     """The name must come from a valid record, because the others can be skipped."""
-    if any(_has_name(record) and not record.errors for record in records):
+    named_records = [record for record in records if _has_name(record)]
+    if not all(record.errors for record in named_records):
         return
     for record in records:
-        if not _has_name(record):
+        if not named_records:
             record.add_error("nameDe", InputError("new_article_without_name", value=record.article_no))
+        elif not record.errors:
+            record.add_error("nameDe", InputError("invalid_name_row", row_number=str(named_records[0].row)))
 
 
 def _has_name(record: Record) -> bool:
-    return bool(record.values.get("nameDe") or record.values.get("fallbackName"))
+    return bool(record.values.get("nameDe") or record.fallback_name)

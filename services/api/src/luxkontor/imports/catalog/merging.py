@@ -77,7 +77,7 @@ def _merge_texts(product: ProductState, group: ProductGroup, *, is_complete: boo
         text = group.find_first_value(key)
         if text or (is_complete and group.has_column(key)):
             setattr(product, field_name, text or "")
-    product.name_de = group.find_first_value("nameDe") or product.name_de or group.find_first_value("fallbackName")
+    product.name_de = group.find_first_value("nameDe") or product.name_de or group.records[0].fallback_name
     product.name_en = product.name_en or product.name_de
 
 

@@ -13,7 +13,8 @@ from luxkontor.imports.report import Report
 from luxkontor.imports.tables.records import PADDING, Header, NumberedRow, find_header, parse_rows
 
 DELIMITERS = ";\t,"
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
+# In order of preference: most UTF-8 text is also valid Windows-1252, which charset-normalizer can rank higher.
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # Rows of codes and separators count as noise for charset-normalizer, whose default threshold refuses them.
 NOISE_THRESHOLD = 100
 
@@ -31,10 +32,12 @@ def read_csv_file(path: Path, report: Report) -> None:
 
 
 def _detect_encoding(path: Path) -> str:
-    match = charset_normalizer.from_path(path, cp_isolation=ENCODINGS, threshold=NOISE_THRESHOLD).best()
-    if match is None:
+    matches = charset_normalizer.from_path(
+        path, cp_isolation=ENCODINGS, threshold=NOISE_THRESHOLD, preemptive_behaviour=False
+    )
+    if not matches:
         raise InputError("unknown_encoding")
-    return match.encoding
+    return min((match.encoding for match in matches), key=ENCODINGS.index)
 
 
 def _find_delimiter_and_header(file: TextIO, kind: ImportKind) -> tuple[str, Header]:

@@ -14,10 +14,12 @@ GROUPED_NUMBER = re.compile(
     r"[+-]?[1-9]\d{0,2}(?P<separator>[., '’])\d{3}((?P=separator)\d{3})*((?!(?P=separator))[.,]\d+)?"
 )
 EURO_SIGN = re.compile(r"^(€|euro?) ?| ?(€|euro?)$", re.IGNORECASE)
-ZERO_CENTS_DASH = re.compile(r"[.,][-–]{1,2}$")
+ZERO_CENTS_DASH = re.compile(r"(?<=[.,])[-–]{1,2}$")
 PIECE_UNIT = re.compile(r" ?(st|stk|stck|stück|pcs?)\.?$", re.IGNORECASE)
 # "2700-6500", "3000/4000", ">80", "-20 … +45" or "600 x 600".
-NUMBER_EXPRESSION = re.compile(r"[<>≤≥~±Ø]?=? ?[+-]?\d[\d.,]*( ?([-–…/x×]|\.{2,3}|bis|to) ?[+-]?\d+([.,]\d+)?){0,9}")
+NUMBER_EXPRESSION = re.compile(
+    r"[<>≤≥~±Ø]?=? ?[+-]?\d+([.,]\d+)?( ?([-–…/x×]|\.{2,3}|bis|to) ?[+-]?\d+([.,]\d+)?){0,9}"
+)
 EMPTY_MARKERS = {"-", "–", "n/a", "na", "k.a.", "k. a."}
 
 
@@ -32,7 +34,7 @@ def list_number_readings(text: str) -> list[Decimal]:
 
 
 def parse_price(cell: Cell) -> Decimal:
-    text = ZERO_CENTS_DASH.sub("", EURO_SIGN.sub("", parse_text(cell)))
+    text = ZERO_CENTS_DASH.sub("00", EURO_SIGN.sub("", parse_text(cell)))
     # ERP systems export prices with three decimals, so both readings of "17.779" are plausible.
     return round_price(_parse_number(cell, text, is_plausible=lambda _: True))
 

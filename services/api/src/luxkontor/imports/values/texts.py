@@ -13,6 +13,8 @@ MAX_DESCRIPTION_LENGTH = 64_000
 MAX_LIST_LENGTH = 4000
 MAX_CATEGORY_DEPTH = 10
 CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f]")
+# The replacement character, and UTF-8 umlauts that a program has saved again as Windows-1252.
+DAMAGED_CHARACTER = re.compile("\ufffd|Ã[¤¶¼„–œŸ]")
 SPREADSHEET_ERROR = re.compile(r"#(N/A|NV|(REF|BEZUG|VALUE|WERT|DIV/0|NUM|ZAHL|NULL)!|NAME\?|##+)")
 BOOLEANS = {
     **dict.fromkeys(["1", "true", "wahr", "yes", "y", "ja", "j", "x", "active", "aktiv"], True),
@@ -82,6 +84,8 @@ def _normalize_text(cell: Cell, max_length: int) -> str:
         raise InputError("text_too_long", length=len(text), limit=max_length)
     if match := CONTROL_CHARACTER.search(text):
         raise InputError("control_character", value=f"U+{ord(match[0]):04X}")
+    if DAMAGED_CHARACTER.search(text):
+        raise InputError("damaged_encoding", value=text)
     if SPREADSHEET_ERROR.fullmatch(text):
         raise InputError("spreadsheet_error", value=text)
     return text
