@@ -77,6 +77,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.session_factory = create_session_factory(engine)
+    app.state.autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     app.state.event_hub = event_hub
 
     add_error_handlers(app)

@@ -9,13 +9,14 @@ from uuid import UUID, uuid4
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, func, make_url, select
+from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, make_url, text
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
 # JIT compilation takes longer than any statement of this application.
 SERVER_SETTINGS = {"timezone": "UTC", "jit": "off"}
+ADVISORY_LOCK_STATEMENT = text("SELECT pg_advisory_xact_lock(hashtextextended(:lock_name, 0))")
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -65,12 +66,17 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 
 async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
     """Wait for the exclusive lock lock_name and hold it until the transaction ends."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+    await session.execute(ADVISORY_LOCK_STATEMENT, {"lock_name": lock_name})
 
 
 async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
     session_factory: SessionFactory = connection.app.state.session_factory
     return session_factory
+
+
+async def get_autocommit_engine(connection: HTTPConnection) -> AsyncEngine:
+    engine: AsyncEngine = connection.app.state.autocommit_engine
+    return engine
 
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
@@ -85,3 +91,5 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]
 DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]
 # For work that must not share the request's transaction, such as a call to another service.
 DatabaseSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
+# For a frequent route with a single read, which then needs no session, BEGIN or COMMIT.
+AutocommitEngine = Annotated[AsyncEngine, Depends(get_autocommit_engine)]

@@ -72,6 +72,16 @@ async def test_next_cursor_continues_list(factory, customer, customer_client, or
     assert last_page["nextCursor"] is None
 
 
+async def test_page_ends_at_line_limit(monkeypatch, factory, customer, customer_client, order):
+    monkeypatch.setattr("luxkontor.orders.history.PAGE_LINE_COUNT", 1)
+    await factory.create_order(customer, reference="second")
+
+    first_page = await read_page(customer_client)
+    last_page = await read_page(customer_client, cursor=first_page["nextCursor"])
+
+    assert (get_references(first_page), get_references(last_page)) == (["first"], ["second"])
+
+
 async def test_sync_cursor_returns_only_changed_orders(factory, customer, customer_client, order):
     await factory.create_order(customer, reference="second")
     sync_cursor = (await read_page(customer_client))["syncCursor"]

@@ -1,6 +1,8 @@
 from datetime import date
 from urllib.parse import quote
 
+from sqlalchemy import func, select
+
 
 async def test_available_is_on_hand_minus_reserved(anonymous_client, factory):
     variant = await factory.create_variant()
@@ -49,3 +51,13 @@ async def test_out_of_stock_list_holds_only_unavailable_articles(anonymous_clien
     response = await anonymous_client.get("/out-of-stock")
 
     assert response.json()["items"] == ["EMPTY"]
+
+
+async def test_lookup_returns_its_connection_without_autocommit(anonymous_client, settings, session_factory):
+    await anonymous_client.get("/stock/A")
+
+    # The pool hands out its connections in rotation.
+    for _ in range(settings.database_pool_size):
+        async with session_factory() as session:
+            transaction_ids = {await session.scalar(select(func.txid_current())) for _ in range(2)}
+        assert len(transaction_ids) == 1

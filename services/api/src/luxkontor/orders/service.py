@@ -39,8 +39,11 @@ def create_payment_url(settings: Settings, order_id: UUID) -> str:
     return f"{settings.public_url}/pay/{order_id}/{create_payment_token(settings, order_id)}"
 
 
+def get_open_payment_url(settings: Settings, order_id: UUID, status: str) -> str | None:
+    return create_payment_url(settings, order_id) if status == OrderStatus.PENDING_PAYMENT else None
+
+
 def create_order_response(settings: Settings, order: Order) -> OrderResponse:
     response = OrderResponse.model_validate(order)
-    if order.status is OrderStatus.PENDING_PAYMENT:
-        response.payment_url = create_payment_url(settings, order.id)
+    response.payment_url = get_open_payment_url(settings, order.id, order.status)
     return response

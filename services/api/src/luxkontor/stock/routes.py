@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path
 
-from luxkontor.database import DatabaseSession
+from luxkontor.database import AutocommitEngine, DatabaseSession
 from luxkontor.errors import NotFoundError
 from luxkontor.schemas import ArticleNo, Page
 from luxkontor.stock.schemas import StockLookupRequest, StockResponse
@@ -14,18 +14,20 @@ router = APIRouter(tags=["stock"])
 # The path converter admits article numbers that contain a slash.
 @router.get("/stock/{articleNo:path}")
 async def get_stock(
-    session: DatabaseSession, article_no: Annotated[ArticleNo, Path(alias="articleNo")]
+    engine: AutocommitEngine, article_no: Annotated[ArticleNo, Path(alias="articleNo")]
 ) -> StockResponse:
-    stock = await list_stock(session, [article_no])
+    async with engine.connect() as connection:
+        stock = await list_stock(connection, [article_no])
     if not stock:
         raise NotFoundError("articleNo", article_no)
     return stock[0]
 
 
 @router.post("/stock-lookups")
-async def look_up_stock(session: DatabaseSession, body: StockLookupRequest) -> Page[StockResponse]:
+async def look_up_stock(engine: AutocommitEngine, body: StockLookupRequest) -> Page[StockResponse]:
     """Return the stock of several articles. Unknown article numbers are omitted."""
-    return Page(items=await list_stock(session, body.article_nos), next_cursor=None)
+    async with engine.connect() as connection:
+        return Page(items=await list_stock(connection, body.article_nos), next_cursor=None)
 
 
 @router.get("/out-of-stock")

@@ -1,7 +1,8 @@
 from collections.abc import Collection, Sequence
+from datetime import date
 
-from sqlalchemy import Executable, any_, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import Result, any_, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from luxkontor.catalog.models import Variant
 from luxkontor.database import get_current_time
@@ -24,14 +25,14 @@ LOCK_STOCK_STATEMENT = (
 )
 
 
-async def list_stock(session: AsyncSession, article_nos: Collection[str]) -> list[StockResponse]:
+async def list_stock(connection: AsyncConnection | AsyncSession, article_nos: Collection[str]) -> list[StockResponse]:
     """Return the stock of each known article in article_nos."""
-    return await _read_stock(session, STOCK_STATEMENT, article_nos)
+    return _create_stock_responses(await connection.execute(STOCK_STATEMENT, {"article_nos": list(article_nos)}))
 
 
 async def lock_stock(session: AsyncSession, article_nos: Collection[str]) -> list[StockResponse]:
     """Return the stock of the article_nos that have a stock row, and lock those rows until the transaction ends."""
-    return await _read_stock(session, LOCK_STOCK_STATEMENT, article_nos)
+    return _create_stock_responses(await session.execute(LOCK_STOCK_STATEMENT, {"article_nos": list(article_nos)}))
 
 
 async def list_out_of_stock_article_nos(session: AsyncSession) -> Sequence[str]:
@@ -39,10 +40,7 @@ async def list_out_of_stock_article_nos(session: AsyncSession) -> Sequence[str]:
     return (await session.scalars(statement)).all()
 
 
-async def _read_stock(
-    session: AsyncSession, statement: Executable, article_nos: Collection[str]
-) -> list[StockResponse]:
-    rows = await session.execute(statement, {"article_nos": list(article_nos)})
+def _create_stock_responses(rows: Result[str, int, date | None]) -> list[StockResponse]:
     checked_at = get_current_time()
     return [
         StockResponse(article_no=article_no, available=available, next_arrival=next_arrival, checked_at=checked_at)

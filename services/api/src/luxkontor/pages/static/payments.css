@@ -10,3 +10,4 @@
 .payment-lines li { display: flex; justify-content: space-between; gap: 16px; padding-top: 12px; }
 .payment-lines li + li { margin-top: 12px; border-top: 1px solid var(--border); }
 .payment-lines li > div { min-width: 0; }
+.payment-lines .amount { flex: none; text-align: right; }

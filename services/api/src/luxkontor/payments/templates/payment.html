@@ -27,9 +27,12 @@
     <li>
       <div>
         <strong>{{ line.name }}</strong>
-        <p class="caption"><span class="mono">{{ line.article_no }}</span> · <span class="amount">{{ format_number(line.quantity) }} × {{ format_money(line.unit_net) }}</span></p>
+        <p class="caption mono">{{ line.article_no }}</p>
       </div>
-      <span class="amount">{{ format_money(line.unit_net * line.quantity) }}</span>
+      <div class="amount">
+        {{ format_money(line.unit_net * line.quantity) }}
+        <p class="caption">{{ format_number(line.quantity) }} × {{ format_money(line.unit_net) }}</p>
+      </div>
     </li>
     {% endfor %}
   </ul>
