@@ -1,0 +1,3 @@
+export { type Language, LANGUAGES } from "./language";
+export { LanguageContext, useTranslation } from "./useTranslation";
+export { getTranslator, isMessageKey, type MessageKey, type Translator } from "./translator";

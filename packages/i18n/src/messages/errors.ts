@@ -1,0 +1,33 @@
+import type { Messages } from "../language";
+
+/** A key in snake_case is the code of an error. */
+export const errors = {
+  title: { de: "Das hat nicht geklappt", en: "That did not work" },
+  unknown: {
+    de: "Ein unerwarteter Fehler ist aufgetreten. Bitte versuchen Sie es noch einmal.",
+    en: "An unexpected error occurred. Please try again.",
+  },
+  offline: {
+    de: "Keine Verbindung. Bitte prüfen Sie Ihr Netz und versuchen Sie es noch einmal.",
+    en: "No connection. Please check your network and try again.",
+  },
+  timeout: {
+    de: "Der Server antwortet nicht. Bitte versuchen Sie es gleich noch einmal.",
+    en: "The server is not responding. Please try again in a moment.",
+  },
+  unexpected_response: {
+    de: "Der Server ist nicht erreichbar. Vielleicht verlangt dieses WLAN eine Anmeldung.",
+    en: "The server cannot be reached. This Wi-Fi network may require a sign-in.",
+  },
+  service_unavailable: {
+    de: "Der Server ist gerade nicht verfügbar. Bitte versuchen Sie es gleich noch einmal.",
+    en: "The server is currently unavailable. Please try again in a moment.",
+  },
+  storage_full: {
+    de: "Der Gerätespeicher ist voll. Bitte geben Sie Speicher frei und versuchen Sie es noch einmal.",
+    en: "This device's storage is full. Please free up space and try again.",
+  },
+  not_found: { de: "Dieser Eintrag ist nicht mehr vorhanden.", en: "This entry no longer exists." },
+  invalid_refresh_token: { de: "Bitte melden Sie sich erneut an.", en: "Please sign in again." },
+  approval_required: { de: "Ihr Konto ist noch nicht freigeschaltet.", en: "Your account has not been approved yet." },
+} satisfies Messages;

@@ -1,0 +1,3 @@
+import type { Messages } from "../language";
+
+export const projects = {} satisfies Messages;
