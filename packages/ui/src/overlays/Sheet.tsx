@@ -1,0 +1,91 @@
+import { useTranslation } from "@luxkontor/i18n";
+import { Theme, useThemeName } from "@tamagui/core";
+import X from "lucide-react-native/icons/x";
+import type { PropsWithChildren, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useIsTablet } from "../layout/SplitView";
+import { IconButton } from "../primitives/IconButton";
+import { XStack, YStack } from "../primitives/Stacks";
+import { Heading } from "../primitives/Heading";
+import { SlideIn } from "./SlideIn";
+import { ToastViewport } from "./ToastViewport";
+
+const MAX_SHEET_WIDTH = 560;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays visible below the scrollable content. */
+  footer?: ReactNode;
+}
+
+function SheetPanel({ title, onClose, footer, children }: PropsWithChildren<SheetProps>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const bottomRadius = isTablet ? 24 : 0;
+  return (
+    <YStack
+      flex={1}
+      alignItems="center"
+      justifyContent={isTablet ? "center" : "flex-end"}
+      paddingTop={insets.top + 24}
+      paddingBottom={isTablet ? 24 : 0}
+      backgroundColor="scrim"
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <SlideIn offset={80} style={{ flexShrink: 1, width: "100%", maxWidth: MAX_SHEET_WIDTH }}>
+        <YStack
+          flexShrink={1}
+          paddingBottom={isTablet ? 16 : Math.max(insets.bottom, 16)}
+          borderTopLeftRadius={24}
+          borderTopRightRadius={24}
+          borderBottomLeftRadius={bottomRadius}
+          borderBottomRightRadius={bottomRadius}
+          backgroundColor="background"
+        >
+          <XStack paddingLeft={16} paddingRight={4} paddingVertical={8}>
+            <Heading flex={1}>{title}</Heading>
+            <IconButton icon={X} label={t("common.close")} onPress={onClose} />
+          </XStack>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 16, paddingHorizontal: 16 }}>
+            {children}
+          </ScrollView>
+          {footer ? (
+            <YStack gap={8} paddingHorizontal={16} paddingTop={16}>
+              {footer}
+            </YStack>
+          ) : null}
+        </YStack>
+      </SlideIn>
+      <ToastViewport edge="top" />
+    </YStack>
+  );
+}
+
+/** A bottom sheet on a phone and a dialog on a tablet. It is open while it is mounted. */
+export function Sheet(props: PropsWithChildren<SheetProps>) {
+  const themeName = useThemeName();
+  return (
+    // iOS cannot present a view while another one is animating out, so the modal itself is not animated.
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <Theme name={themeName} forceClassName>
+        <SafeAreaProvider>
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <SheetPanel {...props} />
+          </KeyboardAvoidingView>
+        </SafeAreaProvider>
+      </Theme>
+    </Modal>
+  );
+}

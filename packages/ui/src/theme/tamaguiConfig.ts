@@ -1,0 +1,25 @@
+import { createFont, createTamagui } from "@tamagui/core";
+
+import { COLORS } from "./colors";
+import { FONT_FAMILIES } from "./fonts";
+
+const size = { body: 16 };
+
+export const tamaguiConfig = createTamagui({
+  themes: COLORS,
+  tokens: { radius: { badge: 6, control: 12, card: 16, pill: 999 }, size: { touch: 48 }, space: {}, zIndex: {} },
+  fonts: {
+    body: createFont({ family: FONT_FAMILIES.body, size }),
+    medium: createFont({ family: FONT_FAMILIES.medium, size }),
+    semibold: createFont({ family: FONT_FAMILIES.semibold, size }),
+    mono: createFont({ family: FONT_FAMILIES.mono, size }),
+  },
+  settings: { defaultFont: "body", defaultPosition: "relative", disableSSR: true, styleCompat: "react-native" },
+});
+
+type LuxkontorConfig = typeof tamaguiConfig;
+
+declare module "@tamagui/core" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui reads its types by declaration merging.
+  interface TamaguiCustomConfig extends LuxkontorConfig {}
+}
