@@ -1,0 +1,35 @@
+import { ToastProvider, ToastViewport, YStack } from "@luxkontor/ui";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { KeyboardAvoidingView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { OnboardingScreen } from "./modules/onboarding/screens/OnboardingScreen";
+import { useSettings } from "./modules/settings/hooks/useSettings";
+import { useAutomaticSync } from "./modules/sync/hooks/useAutomaticSync";
+import { AppNavigation } from "./navigation/AppNavigation";
+import { useServices } from "./runtime/useRuntime";
+
+export function AppShell() {
+  const { lifecycle } = useServices();
+  const { isOnboardingComplete } = useSettings();
+  const insets = useSafeAreaInsets();
+
+  useAutomaticSync();
+  useEffect(() => lifecycle.hideSplashScreen(), [lifecycle]);
+
+  return (
+    <ToastProvider>
+      <StatusBar style="auto" />
+      <YStack flex={1} paddingLeft={insets.left} paddingRight={insets.right} backgroundColor="background">
+        {/* Shrinks every screen to the area above the keyboard. Edge-to-edge Android does not resize the window. */}
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <YStack flex={1}>
+            {isOnboardingComplete ? <AppNavigation /> : <OnboardingScreen />}
+            <ToastViewport edge="bottom" />
+          </YStack>
+        </KeyboardAvoidingView>
+      </YStack>
+    </ToastProvider>
+  );
+}

@@ -1,0 +1,76 @@
+import { GUEST_OWNER_ID } from "../../../database/owners";
+import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
+import type { DataContext } from "../../../runtime/DataContext";
+import { MAX_LINE_COUNT, MAX_QUANTITY } from "../../pricing/lib/limits";
+import { readPricedVariants } from "../../products/data/pricedVariants";
+import { type CartLine, editCartLines, readCartLines } from "./cartLines";
+
+/** What happened to each requested line. */
+export interface CartAddition {
+  added: CartLine[];
+  /** The added lines whose merged quantity was limited to MAX_QUANTITY. */
+  capped: CartLine[];
+  /** Left out because the variant is discontinued or unknown. */
+  unavailable: CartLine[];
+  /** Left out because the cart holds MAX_LINE_COUNT lines. */
+  overLimit: CartLine[];
+}
+
+async function readQuantities(transaction: SqlConnection, ownerId: string): Promise<Map<string, number>> {
+  return new Map((await readCartLines(transaction, ownerId)).map((line) => [line.variantId, line.quantity]));
+}
+
+export async function setCartQuantities(context: DataContext, lines: CartLine[]): Promise<void> {
+  await context.writeData(["cart"], (transaction) => editCartLines(transaction, context, lines));
+  context.requestSync("cart");
+}
+
+/** Merges lines into the cart within the caller's transaction. */
+export async function mergeIntoCart(
+  transaction: SqlConnection,
+  context: DataContext,
+  lines: CartLine[],
+): Promise<CartAddition> {
+  const quantities = await readQuantities(transaction, context.ownerId);
+  const variantIds = lines.map((line) => line.variantId);
+  const variants = await readPricedVariants(transaction, context.ownerId, variantIds);
+  const addition: CartAddition = { added: [], capped: [], unavailable: [], overLimit: [] };
+  const edits: CartLine[] = [];
+
+  for (const line of lines) {
+    const { variantId } = line;
+    if (!variants.get(variantId)?.isActive) {
+      addition.unavailable.push(line);
+    } else if (!quantities.has(variantId) && quantities.size >= MAX_LINE_COUNT) {
+      addition.overLimit.push(line);
+    } else {
+      const mergedQuantity = (quantities.get(variantId) ?? 0) + line.quantity;
+      const quantity = Math.min(mergedQuantity, MAX_QUANTITY);
+      if (quantity < mergedQuantity) addition.capped.push(line);
+      addition.added.push(line);
+      quantities.set(variantId, quantity);
+      edits.push({ variantId, quantity });
+    }
+  }
+  await editCartLines(transaction, context, edits);
+  return addition;
+}
+
+export async function addToCart(context: DataContext, lines: CartLine[]): Promise<CartAddition> {
+  const addition = await context.writeData(["cart"], (transaction) => mergeIntoCart(transaction, context, lines));
+  context.requestSync("cart");
+  return addition;
+}
+
+/** Adds the guest's lines to the cart of the user who signs in. No line is left out. */
+export async function mergeGuestCart(
+  transaction: SqlConnection,
+  userContext: Pick<DataContext, "ownerId" | "services">,
+): Promise<void> {
+  const quantities = await readQuantities(transaction, userContext.ownerId);
+  const lines = (await readCartLines(transaction, GUEST_OWNER_ID)).map(({ variantId, quantity }) => ({
+    variantId,
+    quantity: Math.min((quantities.get(variantId) ?? 0) + quantity, MAX_QUANTITY),
+  }));
+  await editCartLines(transaction, userContext, lines);
+}

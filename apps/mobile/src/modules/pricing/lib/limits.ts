@@ -1,0 +1,3 @@
+export const MAX_QUANTITY = 9999;
+/** Per cart, order and project. */
+export const MAX_LINE_COUNT = 2000;

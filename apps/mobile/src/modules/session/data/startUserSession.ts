@@ -1,0 +1,26 @@
+import { readBody } from "@luxkontor/api-client";
+
+import { deleteOwnerRows, GUEST_OWNER_ID } from "../../../database/owners";
+import { type AppRuntime, getCurrentContext } from "../../../runtime/AppRuntime";
+import { switchUser } from "../../auth/data/currentUser";
+import { type TokenPair, writeTokens } from "../../auth/data/tokens";
+import { mergeGuestCart } from "../../cart/data/cartEdits";
+import { storeServerCart } from "../../cart/data/syncCart";
+
+/** Makes the user of tokens the current owner and moves the guest's data into the account, in one transaction. */
+export async function startUserSession(runtime: AppRuntime, tokens: TokenPair): Promise<void> {
+  const { api, services } = getCurrentContext(runtime);
+  const headers = { Authorization: `Bearer ${tokens.accessToken}` };
+  const [user, serverCart] = await Promise.all([
+    readBody(api.GET("/me", { headers })),
+    readBody(api.GET("/cart", { headers })),
+  ]);
+
+  await writeTokens(services.secureStorage, user.id, tokens);
+  await switchUser(runtime, user, async (transaction) => {
+    const userContext = { ownerId: user.id, services };
+    await storeServerCart(transaction, user.id, serverCart);
+    await mergeGuestCart(transaction, userContext);
+    await deleteOwnerRows(transaction, GUEST_OWNER_ID);
+  });
+}

@@ -1,0 +1,50 @@
+import "partysocket/event-target-polyfill";
+
+import type { Schemas } from "@luxkontor/api-client";
+import ReconnectingWebSocket from "partysocket/ws";
+
+import type { Unsubscribe } from "../../../platform/Unsubscribe";
+import type { DataContext, SyncName } from "../../../runtime/DataContext";
+import { readTokens } from "../../auth/data/tokens";
+import { requestOwnerSyncs } from "./syncTasks";
+
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+const SYNC_NAMES_BY_EVENT: Partial<Record<Schemas["SocketMessage"]["type"], SyncName>> = {
+  account_changed: "account",
+  addresses_changed: "addresses",
+  cart_changed: "cart",
+  orders_changed: "orders",
+  prices_changed: "prices",
+};
+
+function handleMessage(context: DataContext, message: Schemas["SocketMessage"]): void {
+  if (message.type === "sync_required") requestOwnerSyncs(context);
+  const syncName = SYNC_NAMES_BY_EVENT[message.type];
+  if (syncName) context.requestSync(syncName);
+}
+
+/** Keeps a WebSocket to the API open and syncs whatever it reports as changed. */
+export function connectEventSocket(context: DataContext): Unsubscribe {
+  const { apiUrl, network, secureStorage } = context.services;
+  const socket = new ReconnectingWebSocket(`${apiUrl.replace(/^http/, "ws")}/socket`, [], {
+    WebSocket: network.WebSocket,
+    minReconnectionDelay: 500,
+    connectionTimeout: 8000,
+    maxEnqueuedMessages: 0,
+  });
+
+  async function sendAccessToken(): Promise<void> {
+    const tokens = await readTokens(secureStorage, context.ownerId);
+    const message: Schemas["SocketAuthentication"] = { accessToken: tokens?.accessToken ?? "" };
+    socket.send(JSON.stringify(message));
+  }
+
+  socket.onopen = () => void sendAccessToken().catch(console.warn);
+  socket.onmessage = (event) => handleMessage(context, JSON.parse(event.data as string) as Schemas["SocketMessage"]);
+  socket.onclose = (event) => {
+    // The account request refreshes an expired access token, or ends the session.
+    if (event.code === UNAUTHORIZED_CLOSE_CODE) context.requestSync("account");
+  };
+  return () => socket.close();
+}

@@ -1,0 +1,24 @@
+import type { SyncName, SyncScheduler } from "../../../runtime/DataContext";
+import { syncAddresses } from "../../addresses/data/addresses";
+import { syncCart } from "../../cart/data/syncCart";
+import { syncOrders } from "../../orders/data/syncOrders";
+import { syncCatalog } from "../../products/data/syncCatalog";
+import { syncPrices } from "../../products/data/syncPrices";
+import { syncAccount } from "../../session/data/syncAccount";
+import type { SyncTask } from "../lib/createSyncScheduler";
+
+export const SYNC_TASKS: Record<SyncName, SyncTask> = {
+  account: syncAccount,
+  addresses: syncAddresses,
+  cart: syncCart,
+  catalog: syncCatalog,
+  orders: syncOrders,
+  prices: syncPrices,
+};
+
+export const SYNC_NAMES = Object.keys(SYNC_TASKS) as SyncName[];
+
+/** Requests every sync except that of the catalog, which has its own schedule. */
+export function requestOwnerSyncs({ requestSync }: SyncScheduler): void {
+  SYNC_NAMES.filter((name) => name !== "catalog").forEach(requestSync);
+}

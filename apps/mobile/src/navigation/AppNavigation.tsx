@@ -1,0 +1,38 @@
+import { FONT_FAMILIES, useColors, useIsDarkTheme } from "@luxkontor/ui";
+import { NavigationContainer, type Theme } from "@react-navigation/native";
+import { useMemo } from "react";
+
+import { useServices } from "../runtime/useRuntime";
+import { createLinkingOptions } from "./linking";
+import { RootNavigator } from "./RootNavigator";
+
+const FONTS: Theme["fonts"] = {
+  regular: { fontFamily: FONT_FAMILIES.body, fontWeight: "normal" },
+  medium: { fontFamily: FONT_FAMILIES.semibold, fontWeight: "normal" },
+  bold: { fontFamily: FONT_FAMILIES.semibold, fontWeight: "normal" },
+  heavy: { fontFamily: FONT_FAMILIES.semibold, fontWeight: "normal" },
+};
+
+function useNavigationTheme(): Theme {
+  const dark = useIsDarkTheme();
+  const { text, background, border } = useColors();
+  return useMemo(
+    () => ({
+      dark,
+      fonts: FONTS,
+      colors: { primary: text, text, notification: text, background, card: background, border },
+    }),
+    [dark, text, background, border],
+  );
+}
+
+export function AppNavigation() {
+  const services = useServices();
+  const theme = useNavigationTheme();
+  const linking = useMemo(() => createLinkingOptions(services), [services]);
+  return (
+    <NavigationContainer theme={theme} linking={linking}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}

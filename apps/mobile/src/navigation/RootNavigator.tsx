@@ -1,0 +1,39 @@
+import { useTranslation } from "@luxkontor/i18n";
+import { ConsumedInset } from "@luxkontor/ui";
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { ErrorBoundary } from "../components/ErrorBoundary";
+import { OrderScreen } from "../modules/orders/screens/OrderScreen";
+import { OrdersScreen } from "../modules/orders/screens/OrdersScreen";
+import { SignInScreen } from "../modules/session/screens/SignInScreen";
+import type { RootStackParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShadowVisible: false,
+  headerBackButtonDisplayMode: "minimal",
+  headerTitleAlign: "center",
+  headerTitleStyle: { fontSize: 16 },
+};
+
+function renderScreenLayout({ options, children }: { options: NativeStackNavigationOptions; children: ReactElement }) {
+  const content = <ErrorBoundary>{children}</ErrorBoundary>;
+  return options.headerShown === false ? content : <ConsumedInset edge="top">{content}</ConsumedInset>;
+}
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+      <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: t("common.appName") }} />
+
+      <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: t("common.signIn") }} />
+
+      <Stack.Screen name="Orders" component={OrdersScreen} options={{ title: t("orders.title") }} />
+      <Stack.Screen name="Order" component={OrderScreen} options={{ title: t("orders.order") }} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,40 @@
+import { ConsumedInset } from "@luxkontor/ui";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+
+import { ErrorBoundary } from "../components/ErrorBoundary";
+import { CartScreen } from "../modules/cart/screens/CartScreen";
+import { CatalogScreen } from "../modules/catalog/screens/CatalogScreen";
+import { DashboardScreen } from "../modules/dashboard/screens/DashboardScreen";
+import { ProjectsScreen } from "../modules/projects/screens/ProjectsScreen";
+import { ScanScreen } from "../modules/scanner/screens/ScanScreen";
+import { useExpiredSessionPrompt } from "../modules/session/hooks/useExpiredSessionPrompt";
+import type { TabParamList } from "./routes";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderScreenLayout({ children }: { children: ReactElement }) {
+  return (
+    <ConsumedInset edge="bottom">
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </ConsumedInset>
+  );
+}
+
+export function TabNavigator() {
+  useExpiredSessionPrompt();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="Catalog" component={CatalogScreen} />
+      <Tab.Screen name="Scan" component={ScanScreen} />
+      <Tab.Screen name="Projects" component={ProjectsScreen} />
+      <Tab.Screen name="Cart" component={CartScreen} />
+    </Tab.Navigator>
+  );
+}

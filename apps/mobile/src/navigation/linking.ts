@@ -1,0 +1,24 @@
+import type { LinkingOptions } from "@react-navigation/native";
+
+import type { AppServices } from "../platform/AppServices";
+import type { RootStackParamList } from "./routes";
+
+export function createLinkingOptions({ apiUrl, links }: AppServices): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: [links.createAppUrl(""), apiUrl],
+    getInitialURL: () => links.getInitialUrl(),
+    subscribe: (listener) => links.onUrl(listener),
+    config: {
+      initialRouteName: "Tabs",
+      screens: {
+        Tabs: { screens: { Dashboard: "", Catalog: "catalog", Scan: "scan", Projects: "projects", Cart: "cart" } },
+        Account: "account",
+        Product: "p/:articleNo",
+        SharedProject: "s/:token",
+        Orders: "orders",
+        Order: "orders/:orderId",
+        Notifications: "notifications",
+      },
+    },
+  };
+}

@@ -1,0 +1,21 @@
+/** A file in the app's cache. `exports` holds user data and is erased on sign-out. */
+export interface FileLocation {
+  directory: "datasheets" | "exports";
+  /** With extension, and without path separators. */
+  name: string;
+}
+
+export interface FileService {
+  hasFile(location: FileLocation): Promise<boolean>;
+  /** Creates the file only when the whole download has succeeded. */
+  downloadFile(url: string, location: FileLocation): Promise<void>;
+  /** Writes text as UTF-8. */
+  writeTextFile(location: FileLocation, text: string): Promise<void>;
+  /** Renders html as an A4 PDF. */
+  writePdfFile(location: FileLocation, html: string): Promise<void>;
+  /** Opens the file in the system viewer. */
+  viewFile(location: FileLocation, title: string): Promise<void>;
+  /** Hands the file to the system share sheet. */
+  shareFile(location: FileLocation): Promise<void>;
+  deleteDirectory(directory: FileLocation["directory"]): Promise<void>;
+}

@@ -1,0 +1,43 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+
+import type { FileLocation, FileService } from "./FileService";
+
+const A4_POINTS = { width: 595, height: 842 };
+
+function getFile({ directory, name }: FileLocation): File {
+  const parent = new Directory(Paths.cache, directory);
+  parent.create({ idempotent: true });
+  return new File(parent, name);
+}
+
+export const expoFileService: FileService = {
+  async hasFile(location) {
+    return getFile(location).exists;
+  },
+  async downloadFile(url, location) {
+    // Android writes directly to the destination, so an interrupted download would leave a partial file there.
+    const partialFile = getFile({ ...location, name: `${location.name}.partial` });
+    await File.downloadFileAsync(url, partialFile, { idempotent: true });
+    await partialFile.move(getFile(location), { overwrite: true });
+  },
+  async writeTextFile(location, text) {
+    await getFile(location).write(text);
+  },
+  async writePdfFile(location, html) {
+    const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+    await new File(uri).move(getFile(location), { overwrite: true });
+  },
+  async viewFile(location, title) {
+    await getFile(location).preview({ title });
+  },
+  async shareFile(location) {
+    const file = getFile(location);
+    await shareAsync(file.uri, { mimeType: file.type });
+  },
+  async deleteDirectory(name) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  },
+};

@@ -1,0 +1,3 @@
+export interface HapticsService {
+  playFeedback(kind: "success" | "error"): void;
+}

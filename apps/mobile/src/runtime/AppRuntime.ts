@@ -1,0 +1,46 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { StoreApi } from "zustand/vanilla";
+
+import type { AppServices } from "../platform/AppServices";
+import type { SqlDatabase } from "../platform/sql/SqlDatabase";
+import type { DataContext, SyncName, SyncScheduler } from "./DataContext";
+
+export interface SyncStatus {
+  isRunning: boolean;
+  /** The error of the last finished run, or null when it succeeded. */
+  error: unknown;
+}
+
+export interface RuntimeState {
+  /** The current owner's context; null only while the runtime is being created. */
+  context: DataContext | null;
+  /** True when the server has ended the user's session and the user has not been told yet. */
+  isSessionExpired: boolean;
+  /** True when the device has a network connection. */
+  isConnected: boolean;
+  /** True when the API answered the last request. */
+  isReachable: boolean;
+  syncStatuses: Partial<Record<SyncName, SyncStatus>>;
+}
+
+/** The state of one running app, without any user interface. */
+export interface AppRuntime {
+  services: AppServices;
+  database: SqlDatabase;
+  queryClient: QueryClient;
+  scheduler: SyncScheduler;
+  store: StoreApi<RuntimeState>;
+}
+
+export function selectContext(state: RuntimeState): DataContext {
+  if (!state.context) throw new Error("context is null because createRuntime has not finished");
+  return state.context;
+}
+
+export function selectIsOnline(state: RuntimeState): boolean {
+  return state.isConnected && state.isReachable;
+}
+
+export function getCurrentContext(runtime: Pick<AppRuntime, "store">): DataContext {
+  return selectContext(runtime.store.getState());
+}
