@@ -1,0 +1,17 @@
+// The browser preview: the same App as on a phone, with stand-ins for what a browser lacks.
+import { BarcodeDetector, prepareZXingModule } from "barcode-detector/ponyfill";
+import { registerRootComponent } from "expo";
+
+import { App } from "../../apps/mobile/src/App";
+import { createPreviewServices } from "./createPreviewServices";
+import { AUTH_WINDOW_NAME } from "./FakePopupBrowserService";
+
+// expo-camera decodes with the global BarcodeDetector, and would otherwise load one from another host.
+prepareZXingModule({ overrides: { locateFile: (fileName: string) => `/vendor/${fileName}` } });
+Object.assign(globalThis, { BarcodeDetector });
+
+// A popup only carries its redirect URL back to the window that opened it.
+if (window.name !== AUTH_WINDOW_NAME) {
+  const services = createPreviewServices();
+  registerRootComponent(() => <App services={services} />);
+}
