@@ -9,6 +9,7 @@ import { FakeHapticsService } from "./FakeHapticsService";
 import { FakeLifecycleService } from "./FakeLifecycleService";
 import { FakeLinkService } from "./FakeLinkService";
 import { FakeNetworkService } from "./FakeNetworkService";
+import { FakePushService } from "./FakePushService";
 import { FakeSecureStorage } from "./FakeSecureStorage";
 import { openNodeDatabase } from "./nodeSqlDatabase";
 
@@ -32,6 +33,7 @@ export function createFakeServices(apiUrl: string, language: Language = "en") {
     lifecycle: new FakeLifecycleService(),
     links: new FakeLinkService(),
     network,
+    push: new FakePushService(),
     secureStorage: new FakeSecureStorage(),
   } satisfies AppServices;
 }

@@ -3,6 +3,7 @@ import { expoCryptoService } from "../../apps/mobile/src/platform/crypto/expoCry
 import { readExpoDeviceInfo } from "../../apps/mobile/src/platform/device/expoDeviceInfo";
 import { createExpoLifecycleService } from "../../apps/mobile/src/platform/lifecycle/expoLifecycleService";
 import { FakeHapticsService } from "../fakes/FakeHapticsService";
+import { FakePushService } from "../fakes/FakePushService";
 import { FakeDownloadFileService } from "./FakeDownloadFileService";
 import { FakeLocalSecureStorage } from "./FakeLocalSecureStorage";
 import { FakePopupBrowserService } from "./FakePopupBrowserService";
@@ -24,6 +25,7 @@ export function createPreviewServices(): AppServices {
     lifecycle: createExpoLifecycleService(),
     links: new FakeWindowLinkService(),
     network,
+    push: new FakePushService(),
     secureStorage: new FakeLocalSecureStorage(),
   };
 }

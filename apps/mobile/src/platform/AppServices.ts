@@ -6,6 +6,7 @@ import type { HapticsService } from "./haptics/HapticsService";
 import type { LifecycleService } from "./lifecycle/LifecycleService";
 import type { LinkService } from "./links/LinkService";
 import type { NetworkService } from "./network/NetworkService";
+import type { PushService } from "./push/PushService";
 import type { SecureStorage } from "./secureStorage/SecureStorage";
 import type { SqlDatabase } from "./sql/SqlDatabase";
 
@@ -22,5 +23,6 @@ export interface AppServices {
   lifecycle: LifecycleService;
   links: LinkService;
   network: NetworkService;
+  push: PushService;
   secureStorage: SecureStorage;
 }

@@ -10,6 +10,7 @@ import { expoHapticsService } from "./haptics/expoHapticsService";
 import { createExpoLifecycleService } from "./lifecycle/expoLifecycleService";
 import { expoLinkService } from "./links/expoLinkService";
 import { expoNetworkService } from "./network/expoNetworkService";
+import { createExpoPushService } from "./push/expoPushService";
 import { expoSecureStorage } from "./secureStorage/expoSecureStorage";
 import { openExpoDatabase } from "./sql/expoSqlDatabase";
 
@@ -25,6 +26,7 @@ export function createExpoServices(): AppServices {
     lifecycle: createExpoLifecycleService(),
     links: expoLinkService,
     network: expoNetworkService,
+    push: createExpoPushService(),
     secureStorage: expoSecureStorage,
   };
 }

@@ -16,10 +16,11 @@ export type DataTopic =
   | "orders"
   | "prices"
   | "projects"
+  | "pushPermission"
   | "scans"
   | "settings";
 
-export type SyncName = "account" | "addresses" | "cart" | "catalog" | "orders" | "prices";
+export type SyncName = "account" | "addresses" | "cart" | "catalog" | "orders" | "prices" | "pushToken";
 
 export interface SyncScheduler {
   /** Resolves when a run that started after this call has finished, and rejects with that run's error. */

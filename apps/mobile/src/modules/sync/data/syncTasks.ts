@@ -1,6 +1,7 @@
 import type { SyncName, SyncScheduler } from "../../../runtime/DataContext";
 import { syncAddresses } from "../../addresses/data/addresses";
 import { syncCart } from "../../cart/data/syncCart";
+import { syncPushToken } from "../../notifications/data/syncPushToken";
 import { syncOrders } from "../../orders/data/syncOrders";
 import { syncCatalog } from "../../products/data/syncCatalog";
 import { syncPrices } from "../../products/data/syncPrices";
@@ -14,6 +15,7 @@ export const SYNC_TASKS: Record<SyncName, SyncTask> = {
   catalog: syncCatalog,
   orders: syncOrders,
   prices: syncPrices,
+  pushToken: syncPushToken,
 };
 
 export const SYNC_NAMES = Object.keys(SYNC_TASKS) as SyncName[];
