@@ -1,10 +1,12 @@
 import { FONT_FAMILIES, useColors, useIsDarkTheme } from "@luxkontor/ui";
-import { NavigationContainer, type Theme } from "@react-navigation/native";
+import { NavigationContainer, type Theme, useNavigationContainerRef } from "@react-navigation/native";
 import { useMemo } from "react";
 
+import { useTrackScreenView } from "../modules/analytics/hooks/useTrackScreenView";
 import { useServices } from "../runtime/useRuntime";
 import { createLinkingOptions } from "./linking";
 import { RootNavigator } from "./RootNavigator";
+import type { RootStackParamList } from "./routes";
 
 const FONTS: Theme["fonts"] = {
   regular: { fontFamily: FONT_FAMILIES.body, fontWeight: "normal" },
@@ -30,8 +32,16 @@ export function AppNavigation() {
   const services = useServices();
   const theme = useNavigationTheme();
   const linking = useMemo(() => createLinkingOptions(services), [services]);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const trackScreenView = useTrackScreenView(navigationRef);
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      ref={navigationRef}
+      onReady={trackScreenView}
+      onStateChange={trackScreenView}
+    >
       <RootNavigator />
     </NavigationContainer>
   );

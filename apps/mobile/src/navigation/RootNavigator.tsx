@@ -4,6 +4,7 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@
 import type { ReactElement } from "react";
 
 import { ErrorBoundary } from "../components/ErrorBoundary";
+import { AccountScreen } from "../modules/account/screens/AccountScreen";
 import { OrderScreen } from "../modules/orders/screens/OrderScreen";
 import { OrdersScreen } from "../modules/orders/screens/OrdersScreen";
 import { SignInScreen } from "../modules/session/screens/SignInScreen";
@@ -31,6 +32,7 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: t("common.appName") }} />
 
       <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: t("common.signIn") }} />
+      <Stack.Screen name="Account" component={AccountScreen} options={{ title: t("account.title") }} />
 
       <Stack.Screen name="Orders" component={OrdersScreen} options={{ title: t("orders.title") }} />
       <Stack.Screen name="Order" component={OrderScreen} options={{ title: t("orders.order") }} />

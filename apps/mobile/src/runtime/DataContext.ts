@@ -20,7 +20,7 @@ export type DataTopic =
   | "scans"
   | "settings";
 
-export type SyncName = "account" | "addresses" | "cart" | "catalog" | "orders" | "prices" | "pushToken";
+export type SyncName = "account" | "addresses" | "analytics" | "cart" | "catalog" | "orders" | "prices" | "pushToken";
 
 export interface SyncScheduler {
   /** Resolves when a run that started after this call has finished, and rejects with that run's error. */

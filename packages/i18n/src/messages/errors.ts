@@ -28,6 +28,14 @@ export const errors = {
     en: "This device's storage is full. Please free up space and try again.",
   },
   not_found: { de: "Dieser Eintrag ist nicht mehr vorhanden.", en: "This entry no longer exists." },
+  address_limit_reached: {
+    de: "Ihre Firma hat die Höchstzahl an Adressen erreicht. Bitte löschen Sie zuerst eine.",
+    en: "Your company has reached the maximum number of addresses. Please delete one first.",
+  },
+  invalid_authorization_code: {
+    de: "Diese Anmeldung gilt nicht mehr. Bitte melden Sie sich mit Ihrem Passwort an.",
+    en: "This sign-in is no longer valid. Please sign in with your password.",
+  },
   invalid_refresh_token: { de: "Bitte melden Sie sich erneut an.", en: "Please sign in again." },
   approval_required: { de: "Ihr Konto ist noch nicht freigeschaltet.", en: "Your account has not been approved yet." },
 } satisfies Messages;

@@ -1,3 +1,4 @@
+import { ANALYTICS_TABLES } from "./analytics";
 import { CATALOG_TABLES } from "./catalog";
 import { CORE_TABLES } from "./core";
 import { NOTIFICATION_TABLES } from "./notifications";
@@ -7,6 +8,7 @@ import { SCANNER_TABLES } from "./scanner";
 
 export const INITIAL_SCHEMA = [
   CORE_TABLES,
+  ANALYTICS_TABLES,
   CATALOG_TABLES,
   NOTIFICATION_TABLES,
   ORDERING_TABLES,

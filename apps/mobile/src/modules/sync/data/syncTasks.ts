@@ -1,5 +1,6 @@
 import type { SyncName, SyncScheduler } from "../../../runtime/DataContext";
 import { syncAddresses } from "../../addresses/data/addresses";
+import { syncAnalytics } from "../../analytics/data/events";
 import { syncCart } from "../../cart/data/syncCart";
 import { syncPushToken } from "../../notifications/data/syncPushToken";
 import { syncOrders } from "../../orders/data/syncOrders";
@@ -11,6 +12,7 @@ import type { SyncTask } from "../lib/createSyncScheduler";
 export const SYNC_TASKS: Record<SyncName, SyncTask> = {
   account: syncAccount,
   addresses: syncAddresses,
+  analytics: syncAnalytics,
   cart: syncCart,
   catalog: syncCatalog,
   orders: syncOrders,
