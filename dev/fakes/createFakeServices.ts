@@ -4,6 +4,7 @@ import type { Language } from "@luxkontor/i18n";
 
 import type { AppServices } from "../../apps/mobile/src/platform/AppServices";
 import { FakeBrowserService } from "./FakeBrowserService";
+import { FakeCameraService } from "./FakeCameraService";
 import { FakeFileService } from "./FakeFileService";
 import { FakeHapticsService } from "./FakeHapticsService";
 import { FakeLifecycleService } from "./FakeLifecycleService";
@@ -23,6 +24,7 @@ export function createFakeServices(apiUrl: string, language: Language = "en") {
     apiUrl,
     openDatabase: async () => database,
     browser: new FakeBrowserService(),
+    camera: new FakeCameraService(),
     crypto: {
       createUuid: (): string => randomUUID(),
       computeSha256: async (text: string) => createHash("sha256").update(text).digest("base64"),

@@ -1,4 +1,5 @@
 import type { AppServices } from "../../apps/mobile/src/platform/AppServices";
+import { expoCameraService } from "../../apps/mobile/src/platform/camera/expoCameraService";
 import { expoCryptoService } from "../../apps/mobile/src/platform/crypto/expoCryptoService";
 import { readExpoDeviceInfo } from "../../apps/mobile/src/platform/device/expoDeviceInfo";
 import { createExpoLifecycleService } from "../../apps/mobile/src/platform/lifecycle/expoLifecycleService";
@@ -18,6 +19,7 @@ export function createPreviewServices(): AppServices {
     apiUrl: localStorage.getItem("apiUrl") ?? "http://127.0.0.1:8000",
     openDatabase: openWasmDatabase,
     browser: new FakePopupBrowserService(),
+    camera: expoCameraService,
     crypto: expoCryptoService,
     device: readExpoDeviceInfo(),
     files: new FakeDownloadFileService(network.fetch),

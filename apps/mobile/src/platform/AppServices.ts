@@ -1,4 +1,5 @@
 import type { BrowserService } from "./browser/BrowserService";
+import type { CameraService } from "./camera/CameraService";
 import type { CryptoService } from "./crypto/CryptoService";
 import type { DeviceInfo } from "./device/DeviceInfo";
 import type { FileService } from "./files/FileService";
@@ -16,6 +17,7 @@ export interface AppServices {
   apiUrl: string;
   openDatabase(): Promise<SqlDatabase>;
   browser: BrowserService;
+  camera: CameraService;
   crypto: CryptoService;
   device: DeviceInfo;
   files: FileService;

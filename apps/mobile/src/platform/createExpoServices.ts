@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import { parseApiUrl } from "./apiUrl";
 import type { AppServices } from "./AppServices";
 import { expoBrowserService } from "./browser/expoBrowserService";
+import { expoCameraService } from "./camera/expoCameraService";
 import { expoCryptoService } from "./crypto/expoCryptoService";
 import { readExpoDeviceInfo } from "./device/expoDeviceInfo";
 import { expoFileService } from "./files/expoFileService";
@@ -19,6 +20,7 @@ export function createExpoServices(): AppServices {
     apiUrl: parseApiUrl(Constants.expoConfig?.extra?.apiUrl, { requireHttps: !__DEV__ }),
     openDatabase: openExpoDatabase,
     browser: expoBrowserService,
+    camera: expoCameraService,
     crypto: expoCryptoService,
     device: readExpoDeviceInfo(),
     files: expoFileService,
