@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 
 import { ErrorBoundary } from "../components/ErrorBoundary";
 import { AccountScreen } from "../modules/account/screens/AccountScreen";
+import { ProductScreen } from "../modules/catalog/screens/ProductScreen";
 import { OrderScreen } from "../modules/orders/screens/OrderScreen";
 import { OrdersScreen } from "../modules/orders/screens/OrdersScreen";
 import { SignInScreen } from "../modules/session/screens/SignInScreen";
@@ -33,6 +34,8 @@ export function RootNavigator() {
 
       <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: t("common.signIn") }} />
       <Stack.Screen name="Account" component={AccountScreen} options={{ title: t("account.title") }} />
+
+      <Stack.Screen name="Product" component={ProductScreen} options={{ title: t("catalog.product") }} />
 
       <Stack.Screen name="Orders" component={OrdersScreen} options={{ title: t("orders.title") }} />
       <Stack.Screen name="Order" component={OrderScreen} options={{ title: t("orders.order") }} />

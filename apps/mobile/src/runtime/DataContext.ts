@@ -18,7 +18,8 @@ export type DataTopic =
   | "projects"
   | "pushPermission"
   | "scans"
-  | "settings";
+  | "settings"
+  | "stock";
 
 export type SyncName = "account" | "addresses" | "analytics" | "cart" | "catalog" | "orders" | "prices" | "pushToken";
 

@@ -45,13 +45,22 @@ async def test_pages_cover_each_product_once(anonymous_client, factory):
     assert (first_page["hasMore"], last_page["hasMore"]) == (True, False)
 
 
+async def test_page_counts_remaining_products(anonymous_client, factory):
+    for article_no in "ABC":
+        await factory.create_product(article_no=article_no)
+
+    page = await fetch_page(anonymous_client, limit=1)
+
+    assert page["remainingCount"] == 2
+
+
 async def test_delta_without_changes_is_empty(anonymous_client, factory):
     await factory.create_variant()
     cursor = (await fetch_page(anonymous_client))["nextCursor"]
 
     page = await fetch_page(anonymous_client, since=cursor)
 
-    assert page == {"categories": [], "products": [], "nextCursor": cursor, "hasMore": False}
+    assert page == {"categories": [], "products": [], "nextCursor": cursor, "hasMore": False, "remainingCount": 0}
 
 
 async def test_delta_holds_renamed_category(anonymous_client, factory, session_factory):

@@ -45,7 +45,10 @@ DELTA_STATEMENT = text("""
            (SELECT updated_at FROM last_product) AS updated_at,
            (SELECT id FROM last_product) AS id,
            (SELECT max(updated_at) FROM categories) AS categories_updated_at,
-           (SELECT id FROM products ORDER BY updated_at DESC, id DESC LIMIT 1) AS newest_product_id
+           (
+               SELECT count(*) FROM products
+               WHERE (updated_at, id) > ((SELECT updated_at FROM last_product), (SELECT id FROM last_product))
+           ) AS remaining_count
 """)
 
 
@@ -64,8 +67,8 @@ async def read_catalog_json(session: AsyncSession, *, since: str | None, page_si
         id=row.id or cursor.id,
         categories_updated_at=row.categories_updated_at or cursor.categories_updated_at,
     )
-    has_more = row.id is not None and row.id != row.newest_product_id
     return (
         f'{{"categories":{row.categories_json},"products":{row.products_json},'
-        f'"nextCursor":"{encode_cursor(next_cursor)}","hasMore":{json.dumps(has_more)}}}'
+        f'"nextCursor":"{encode_cursor(next_cursor)}","hasMore":{json.dumps(row.remaining_count > 0)},'
+        f'"remainingCount":{row.remaining_count}}}'
     )

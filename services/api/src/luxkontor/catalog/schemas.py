@@ -68,3 +68,4 @@ class CatalogPage(ApiModel):
     products: list[ProductResponse]
     next_cursor: str = Field(description="Value for ?since= that returns every change after this page, now or later.")
     has_more: bool
+    remaining_count: int = Field(description="Number of changed products after this page.")

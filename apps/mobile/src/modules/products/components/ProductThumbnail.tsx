@@ -1,9 +1,7 @@
 import { Icon, YStack } from "@luxkontor/ui";
-import { Image } from "expo-image";
 import LampCeiling from "lucide-react-native/icons/lamp-ceiling";
-import { StyleSheet } from "react-native";
 
-import { useServices } from "../../../runtime/useRuntime";
+import { ContainedImage } from "./ContainedImage";
 
 interface ProductThumbnailProps {
   /** Relative to the API's address. */
@@ -12,7 +10,6 @@ interface ProductThumbnailProps {
 }
 
 export function ProductThumbnail({ url, size }: ProductThumbnailProps) {
-  const { apiUrl } = useServices();
   return (
     <YStack
       aria-hidden
@@ -25,15 +22,7 @@ export function ProductThumbnail({ url, size }: ProductThumbnailProps) {
       overflow="hidden"
     >
       <Icon icon={LampCeiling} color="text-muted" size={size / 2.5} />
-      {url ? (
-        <Image
-          source={apiUrl + url}
-          recyclingKey={url}
-          contentFit="contain"
-          cachePolicy="memory-disk"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {url ? <ContainedImage url={url} frameAspectRatio={1} /> : null}
     </YStack>
   );
 }

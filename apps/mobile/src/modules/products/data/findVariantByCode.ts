@@ -13,8 +13,9 @@ export async function findVariantByCode(context: DataContext, code: VariantCode)
   const { database, ownerId } = context;
   const [match] = await database.selectRows<{ variant_id: string; quantity: number }>(
     `SELECT variant_id, quantity FROM variant_codes JOIN variants ON variants.id = variant_id
-     WHERE kind = ? AND value = ? ORDER BY article_no = ? COLLATE NOCASE DESC, is_active DESC, sort LIMIT 1`,
-    [code.kind, normalizeCode(code), code.value],
+     WHERE kind = ? AND value = ?
+     ORDER BY article_no = ? DESC, article_no = ? COLLATE NOCASE DESC, is_active DESC, sort LIMIT 1`,
+    [code.kind, normalizeCode(code), code.value, code.value],
   );
   if (!match) return null;
   const variant = (await readPricedVariants(database, ownerId, [match.variant_id])).get(match.variant_id);

@@ -7,10 +7,16 @@ import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
 import { createCategoryRow, createCodeRows, createProductRow, createVariantRows } from "./catalogRows";
 
+/** Small enough for a slow connection to deliver a page within the request timeout. */
+export const CATALOG_PAGE_SIZE = 250;
+
 export interface CatalogSyncState {
   cursor?: string;
   /** When a sync last reached the end of the catalog, as an ISO timestamp. */
   completedAt?: string;
+  /** The products received and still to come in a sync that has not reached the end. */
+  downloadedCount?: number;
+  remainingCount?: number;
 }
 
 const storedSyncState = defineStoredValue<CatalogSyncState>("catalog.syncState");
@@ -33,15 +39,26 @@ export async function storeCatalogPage(
   await insertRows(transaction, "variant_codes", products.flatMap(createCodeRows));
 }
 
+function advanceSyncState(state: CatalogSyncState, page: Schemas["CatalogPage"]): CatalogSyncState {
+  const { nextCursor: cursor, remainingCount } = page;
+  if (!page.hasMore) return { cursor, completedAt: new Date().toISOString() };
+  return { ...state, cursor, remainingCount, downloadedCount: (state.downloadedCount ?? 0) + page.products.length };
+}
+
+function fetchCatalogPage({ api }: DataContext, since: string | undefined): Promise<Schemas["CatalogPage"]> {
+  return readBody(api.GET("/catalog", { params: { query: { since, limit: CATALOG_PAGE_SIZE } } }));
+}
+
 /** Downloads the catalog changes. Each page commits with its cursor, so an interrupted sync resumes. */
 export async function syncCatalog(context: DataContext): Promise<void> {
   let state = await readCatalogSyncState(context);
   let hasMore = true;
   while (hasMore) {
-    const page = await readBody(context.api.GET("/catalog", { params: { query: { since: state.cursor } } }));
+    const page = await fetchCatalogPage(context, state.cursor);
     hasMore = page.hasMore;
-    state = { cursor: page.nextCursor, completedAt: hasMore ? state.completedAt : new Date().toISOString() };
-    await context.writeData(["catalog"], async (transaction) => {
+    state = advanceSyncState(state, page);
+    // Stock is refreshed once per sync, not once per page.
+    await context.writeData(hasMore ? ["catalog"] : ["catalog", "stock"], async (transaction) => {
       await storeCatalogPage(transaction, page);
       await storedSyncState.writeValue(transaction, DEVICE_OWNER_ID, state);
     });

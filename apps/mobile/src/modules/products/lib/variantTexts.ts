@@ -1,7 +1,8 @@
 import { isMessageKey, type Language, type Translator } from "@luxkontor/i18n";
 
-const ATTRIBUTE_ORDER = ["color", "beamAngle", "colorTemperature"];
-const UNIT_SUFFIXES: Record<string, string> = { beamAngle: "°", wattage: "\u00a0W", luminousFlux: "\u00a0lm" };
+import { getDefaultUnit, sortAttributeKeys } from "./specs";
+
+const MAX_DESCRIBED_ATTRIBUTE_COUNT = 3;
 
 export type VariantAttributes = Record<string, number | string>;
 
@@ -9,19 +10,35 @@ export function getLocalizedName(item: { nameDe: string; nameEn: string }, langu
   return language === "de" ? item.nameDe : item.nameEn;
 }
 
-export function formatAttributeValue(key: string, value: number | string, { t, formatNumber }: Translator): string {
-  if (typeof value === "string") {
-    const messageKey = `products.${key}_${value}`;
-    return isMessageKey(messageKey) ? t(messageKey) : value;
-  }
+/** Returns the translated name of a spec or attribute. An imported key without a translation is its own label. */
+export function getSpecLabel(key: string, { t }: Translator): string {
+  const messageKey = `products.spec_${key}`;
+  return isMessageKey(messageKey) ? t(messageKey) : key;
+}
+
+function formatBareValue(key: string, value: number | string, { t, formatNumber }: Translator): string {
   // The trade writes colour temperatures without a thousands separator.
-  if (key === "colorTemperature") return `${value}\u00a0K`;
-  return `${formatNumber(value)}${UNIT_SUFFIXES[key] ?? ""}`;
+  if (typeof value === "number") return key === "colorTemperature" ? String(value) : formatNumber(value);
+  const messageKey = `products.${key}_${value}`;
+  return isMessageKey(messageKey) ? t(messageKey) : value;
+}
+
+/** Appends unit only to a value that ends with a digit, because a text value can include its own unit. */
+export function formatAttributeValue(
+  key: string,
+  value: number | string,
+  translator: Translator,
+  unit: string | null = getDefaultUnit(key),
+): string {
+  const text = formatBareValue(key, value, translator);
+  if (!unit || !/\d$/.test(text)) return text;
+  return unit === "°" ? `${text}°` : `${text}\u00a0${unit}`;
 }
 
 /** Returns, for example, "Weiß · 36° · 3000 K". */
 export function describeAttributes(attributes: VariantAttributes, translator: Translator): string {
-  return ATTRIBUTE_ORDER.flatMap((key) =>
-    attributes[key] === undefined ? [] : formatAttributeValue(key, attributes[key], translator),
-  ).join(" · ");
+  return sortAttributeKeys(Object.keys(attributes))
+    .slice(0, MAX_DESCRIBED_ATTRIBUTE_COUNT)
+    .map((key) => formatAttributeValue(key, attributes[key] ?? "", translator))
+    .join(" · ");
 }

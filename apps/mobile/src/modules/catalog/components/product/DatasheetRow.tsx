@@ -1,0 +1,33 @@
+import { useTranslation } from "@luxkontor/i18n";
+import { Icon, ListRow, useColors } from "@luxkontor/ui";
+import Download from "lucide-react-native/icons/download";
+import FileText from "lucide-react-native/icons/file-text";
+import { ActivityIndicator } from "react-native";
+
+import { useDataMutation } from "../../../../runtime/useDataMutation";
+import { useLocalQuery } from "../../../../runtime/useLocalQuery";
+import { useIsOnline } from "../../../../runtime/useRuntime";
+import { isDatasheetCached, openDatasheet } from "../../data/datasheets";
+
+export function DatasheetRow({ url, productName }: { url: string; productName: string }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const cacheQuery = useLocalQuery({
+    key: ["isDatasheetCached", url],
+    topics: [],
+    readData: (context) => isDatasheetCached(context, url),
+  });
+  const opening = useDataMutation(openDatasheet, { onSettled: () => cacheQuery.refetch() });
+  const rowProps = { icon: FileText, title: t("catalog.datasheet") };
+  const openFile = (): void => opening.mutate({ url, title: productName });
+
+  if (cacheQuery.data) return <ListRow {...rowProps} description={t("catalog.datasheetCached")} onPress={openFile} />;
+  if (!isOnline) return <ListRow {...rowProps} color="text-muted" description={t("catalog.datasheetOffline")} />;
+  if (opening.isPending) {
+    return (
+      <ListRow {...rowProps} trailing={<ActivityIndicator color={colors.text} aria-label={t("common.loading")} />} />
+    );
+  }
+  return <ListRow {...rowProps} trailing={<Icon icon={Download} color="text-muted" size={20} />} onPress={openFile} />;
+}

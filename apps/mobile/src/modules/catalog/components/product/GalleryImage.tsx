@@ -1,0 +1,26 @@
+import { useTranslation } from "@luxkontor/i18n";
+import { Icon, Text, YStack } from "@luxkontor/ui";
+import LampCeiling from "lucide-react-native/icons/lamp-ceiling";
+
+import { useIsOnline } from "../../../../runtime/useRuntime";
+import { ContainedImage } from "../../../products/components/ContainedImage";
+
+export interface GalleryItem {
+  url: string;
+  /** Visible until the image at url has loaded, and therefore also when that image is not cached offline. */
+  thumbnailUrl: string | null;
+}
+
+export function GalleryImage({ item, width, height }: { item: GalleryItem; width: number; height: number }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <YStack aria-hidden alignItems="center" justifyContent="center" gap={8} width={width} height={height}>
+      <Icon icon={LampCeiling} color="text-muted" size={48} />
+      {!isOnline && <Text variant="caption">{t("catalog.imageOffline")}</Text>}
+      {item.thumbnailUrl ? <ContainedImage url={item.thumbnailUrl} frameAspectRatio={width / height} /> : null}
+      {/* The key repeats a failed download after a reconnect. */}
+      <ContainedImage key={String(isOnline)} url={item.url} frameAspectRatio={width / height} />
+    </YStack>
+  );
+}
