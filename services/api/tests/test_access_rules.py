@@ -73,6 +73,13 @@ ACCESS_RULES = {
     "GET /payment-availability": Rule(ANY_CUSTOMER),
     "POST /payments/webhook": Rule(SERVICE_ONLY),
     "GET /prices": Rule(ANY_USER),
+    "GET /projects": Rule(ANY_USER),
+    "PUT /projects": Rule(ANY_USER),
+    "DELETE /projects/{id}": Rule(OWNING_USER, "project", query={"baseRevision": 1}),
+    "GET /projects/{id}/events": Rule(OWNING_USER, "project"),
+    "POST /projects/{id}/share": Rule(OWNING_USER, "project"),
+    "DELETE /projects/{id}/share": Rule(OWNING_USER, "project"),
+    "GET /shared-projects/{token}": Rule(PUBLIC, "share_token"),
     "GET /stock/{articleNo}": Rule(PUBLIC, "article"),
     "POST /stock-lookups": Rule(PUBLIC),
 }
@@ -96,14 +103,14 @@ async def owner_record_ids(factory, company, customer):
         "company": company,
         "address": await factory.create_address(company),
         "order": await factory.create_order(customer),
-        "project": await factory.insert_row(Project(owner_id=customer.id, name="Office 2F")),
+        "project": await factory.insert_row(Project(owner_id=customer.id, name="Office 2F", share_token="token")),
     }
     return {name: str(record.id) for name, record in records.items()}
 
 
 @pytest.fixture
 async def path_values(factory, owner_record_ids):
-    return owner_record_ids | {"article": (await factory.create_variant()).article_no}
+    return owner_record_ids | {"article": (await factory.create_variant()).article_no, "share_token": "token"}
 
 
 def get_outcome(response):

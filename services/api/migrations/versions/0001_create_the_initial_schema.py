@@ -440,6 +440,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_variants_product_id"), "variants", ["product_id"], unique=False)
     op.create_table(
+        "applied_project_changes",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("change_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("is_deletion", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_applied_project_changes_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("project_id", "change_id", name=op.f("pk_applied_project_changes")),
+    )
+    op.create_table(
         "cart_lines",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -467,6 +480,43 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payment_attempts_order_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_attempts")),
         sa.UniqueConstraint("order_id", name=op.f("uq_payment_attempts_order_id")),
+    )
+    op.create_table(
+        "project_events",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "created",
+                "details_changed",
+                "status_changed",
+                "item_added",
+                "item_changed",
+                "item_removed",
+                "prices_updated",
+                "shared",
+                "exported",
+                "moved_to_cart",
+                name="projecteventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_project_events_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id", name=op.f("pk_project_events")),
+    )
+    op.create_index(
+        op.f("ix_project_events_project_id_change_number"),
+        "project_events",
+        ["project_id", "change_number"],
+        unique=False,
     )
     op.create_table(
         "project_items",

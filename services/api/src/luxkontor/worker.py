@@ -17,6 +17,7 @@ from luxkontor.mail.service import send_queued_mail
 from luxkontor.notifications.push_delivery import send_bulk_pushes, send_order_pushes
 from luxkontor.orders.status_mails import send_order_mails
 from luxkontor.payments.expiry import cancel_expired_orders
+from luxkontor.projects.changes import delete_old_project_changes
 from luxkontor.services import Services, create_production_services
 from luxkontor.settings import ProductionSettings, Settings, load_settings
 from luxkontor.tables import load_metadata
@@ -53,6 +54,7 @@ def create_tasks(settings: Settings, services: Services, session_factory: Sessio
         ),
         PeriodicTask(partial(cancel_expired_orders, session_factory), interval_seconds=10),
         PeriodicTask(partial(delete_old_cart_changes, session_factory), interval_seconds=86400),
+        PeriodicTask(partial(delete_old_project_changes, session_factory), interval_seconds=86400),
     ]
 
 
