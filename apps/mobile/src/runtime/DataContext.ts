@@ -15,13 +15,15 @@ export type DataTopic =
   | "notifications"
   | "orders"
   | "prices"
+  | "projectEvents"
   | "projects"
   | "pushPermission"
   | "scans"
   | "settings"
   | "stock";
 
-export type SyncName = "account" | "addresses" | "analytics" | "cart" | "catalog" | "orders" | "prices" | "pushToken";
+export type SyncName =
+  "account" | "addresses" | "analytics" | "cart" | "catalog" | "orders" | "prices" | "projects" | "pushToken";
 
 export interface SyncScheduler {
   /** Resolves when a run that started after this call has finished, and rejects with that run's error. */

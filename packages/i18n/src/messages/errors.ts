@@ -27,6 +27,19 @@ export const errors = {
     de: "Der Gerätespeicher ist voll. Bitte geben Sie Speicher frei und versuchen Sie es noch einmal.",
     en: "This device's storage is full. Please free up space and try again.",
   },
+  project_name_required: { de: "Bitte geben Sie einen Namen ein.", en: "Please enter a name." },
+  project_name_taken: {
+    de: "Sie haben bereits ein Projekt mit diesem Namen.",
+    en: "You already have a project with this name.",
+  },
+  project_item_limit: {
+    de: "Ein Projekt fasst höchstens 2.000 Positionen. Bitte legen Sie für weitere ein zweites Projekt an.",
+    en: "A project holds at most 2,000 items. Please create a second project for the rest.",
+  },
+  unknown_variant: {
+    de: "Ein Artikel fehlt im Katalog auf diesem Gerät. Bitte aktualisieren Sie den Katalog.",
+    en: "An article is missing from the catalog on this device. Please refresh the catalog.",
+  },
   not_found: { de: "Dieser Eintrag ist nicht mehr vorhanden.", en: "This entry no longer exists." },
   address_limit_reached: {
     de: "Ihre Firma hat die Höchstzahl an Adressen erreicht. Bitte löschen Sie zuerst eine.",

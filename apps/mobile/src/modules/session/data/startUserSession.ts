@@ -6,6 +6,7 @@ import { switchUser } from "../../auth/data/currentUser";
 import { type TokenPair, writeTokens } from "../../auth/data/tokens";
 import { mergeGuestCart } from "../../cart/data/cartEdits";
 import { storeServerCart } from "../../cart/data/syncCart";
+import { mergeGuestProjects } from "../../projects/data/mergeGuestProjects";
 import { mergeGuestScans } from "../../scanner/data/mergeGuestScans";
 
 /** Makes the user of tokens the current owner and moves the guest's data into the account, in one transaction. */
@@ -22,6 +23,7 @@ export async function startUserSession(runtime: AppRuntime, tokens: TokenPair): 
     const userContext = { ownerId: user.id, services };
     await storeServerCart(transaction, user.id, serverCart);
     await mergeGuestCart(transaction, userContext);
+    await mergeGuestProjects(transaction, userContext);
     await mergeGuestScans(transaction, user.id);
     await deleteOwnerRows(transaction, GUEST_OWNER_ID);
   });

@@ -16,6 +16,7 @@ const SYNC_NAMES_BY_EVENT: Partial<Record<Schemas["SocketMessage"]["type"], Sync
   cart_changed: "cart",
   orders_changed: "orders",
   prices_changed: "prices",
+  projects_changed: "projects",
 };
 
 function handleMessage(context: DataContext, message: Schemas["SocketMessage"]): void {

@@ -6,6 +6,7 @@ import { syncPushToken } from "../../notifications/data/syncPushToken";
 import { syncOrders } from "../../orders/data/syncOrders";
 import { syncCatalog } from "../../products/data/syncCatalog";
 import { syncPrices } from "../../products/data/syncPrices";
+import { syncProjects } from "../../projects/data/syncProjects";
 import { syncAccount } from "../../session/data/syncAccount";
 import type { SyncTask } from "../lib/createSyncScheduler";
 
@@ -17,6 +18,7 @@ export const SYNC_TASKS: Record<SyncName, SyncTask> = {
   catalog: syncCatalog,
   orders: syncOrders,
   prices: syncPrices,
+  projects: syncProjects,
   pushToken: syncPushToken,
 };
 

@@ -1,0 +1,52 @@
+import { useTranslation } from "@luxkontor/i18n";
+import { Text, Touchable, XStack, YStack } from "@luxkontor/ui";
+
+import type { ProjectSummary } from "../data/projectRows";
+import { ProjectStatusBadge } from "./ProjectStatusBadge";
+import { SyncStateLabel } from "./SyncStateLabel";
+
+interface ProjectRowProps {
+  project: ProjectSummary;
+  onPress: () => void;
+  isSelected?: boolean;
+  /** Adds the client, the status and the sync state. */
+  showsDetails?: boolean;
+}
+
+export function ProjectRow({ project, onPress, isSelected, showsDetails = false }: ProjectRowProps) {
+  const { t, formatDay, formatMoney } = useTranslation();
+  const hasSyncProblem = project.syncState === "conflict" || project.syncState === "rejected";
+  return (
+    <Touchable onPress={onPress}>
+      <YStack
+        gap={8}
+        paddingHorizontal={14}
+        paddingVertical={12}
+        backgroundColor={isSelected ? "accent-surface" : "surface"}
+      >
+        <XStack flexWrap="wrap" alignItems={showsDetails ? "flex-start" : "center"} columnGap={12}>
+          <YStack flex={1} minWidth={120}>
+            <Text variant="strong" numberOfLines={2}>
+              {project.name}
+            </Text>
+            {showsDetails && project.clientName !== "" && (
+              <Text variant="caption" color="text" numberOfLines={1}>
+                {project.clientName}
+              </Text>
+            )}
+            <Text variant="caption">
+              {`${t("common.itemCount", { count: project.itemCount })} · ${formatDay(project.updatedAt)}`}
+            </Text>
+          </YStack>
+          <Text variant="strong">{formatMoney(project.netCents)}</Text>
+        </XStack>
+        {(showsDetails || hasSyncProblem) && (
+          <XStack flexWrap="wrap" justifyContent="space-between" gap={8}>
+            {showsDetails && <ProjectStatusBadge status={project.status} />}
+            <SyncStateLabel syncState={project.syncState} />
+          </XStack>
+        )}
+      </YStack>
+    </Touchable>
+  );
+}
