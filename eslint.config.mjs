@@ -38,6 +38,8 @@ export default defineConfig(
   },
   { files: [...TEST_FILES, "**/*.{js,mjs}"], extends: [tseslint.configs.disableTypeChecked] },
   { files: ["**/*.{js,mjs}"], languageOptions: { globals: globals.node } },
+  // Expo loads a config plugin as CommonJS.
+  { files: ["apps/mobile/plugins/*.js"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   {
     files: APP_FILES,
     ignores: TEST_FILES,

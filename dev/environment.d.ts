@@ -4,6 +4,7 @@ declare namespace NodeJS {
     CHROMIUM_PATH?: string;
     DATABASE_URL?: string;
     EXPO_PUBLIC_API_URL?: string;
+    GOOGLE_SERVICES_FILE?: string;
     LAN_ADDRESS?: string;
     PATH?: string;
     TEST_API_URL?: string;

@@ -1,10 +1,20 @@
 import type { ExpoConfig } from "expo/config";
 
+import germanTexts from "./locales/de.json";
+import englishTexts from "./locales/en.json";
 import packageJson from "./package.json";
 
 const APPLICATION_ID = "com.luxkontor.app";
 const GRAPHITE = "#171A20";
 const AMBER = "#FFB224";
+/** The server's product and shared project pages, which open in the app when it is installed. */
+const APP_LINK_PATHS = ["/p/", "/s/"];
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const httpsHosts = apiUrl?.startsWith("https://") ? [new URL(apiUrl).hostname] : [];
+if (process.env.NODE_ENV === "production" && httpsHosts.length === 0 && apiUrl) {
+  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a production build, got "${apiUrl}"`);
+}
 
 const config: ExpoConfig = {
   name: "Luxkontor",
@@ -14,21 +24,58 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  locales: { de: germanTexts, en: englishTexts },
+  extra: { apiUrl },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    associatedDomains: httpsHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Required only for a device push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
       backgroundColor: GRAPHITE,
     },
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+    intentFilters: httpsHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: APP_LINK_PATHS.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+    })),
   },
   plugins: [
-    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
+    "expo-background-task",
+    [
+      "expo-camera",
+      {
+        cameraPermission: englishTexts.ios.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ["expo-localization", { supportedLocales: ["de", "en"] }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: AMBER }],
+    ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 200, backgroundColor: GRAPHITE }],
+    ["expo-sqlite", { enableFTS: true }],
+    "expo-web-browser",
+    "./plugins/withDatabaseBackupExclusion.js",
   ],
 };
 

@@ -8,6 +8,7 @@ from fastapi.staticfiles import StaticFiles
 
 from luxkontor.accounts.routes import router as accounts_router
 from luxkontor.analytics.routes import router as analytics_router
+from luxkontor.app_links import router as app_links_router
 from luxkontor.backoffice.errors import StaffSignInRequiredError
 from luxkontor.backoffice.routes import router as backoffice_router
 from luxkontor.backoffice.routes.sign_in import redirect_to_staff_sign_in
@@ -48,6 +49,7 @@ ROUTERS = (
     analytics_router,
     privacy_router,
     health_router,
+    app_links_router,
     backoffice_router,
 )
 

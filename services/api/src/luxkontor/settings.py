@@ -24,6 +24,8 @@ class Settings(StorageSettings):
     secret_key: SecretStr = Field(min_length=32)
     auth_redirect_uris: list[str] = ["luxkontor://auth"]
     app_bundle_id: str = "com.luxkontor.app"
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: list[str] = []
     imprint_url: str | None = None
     privacy_url: str | None = None
     terms_url: str | None = None
