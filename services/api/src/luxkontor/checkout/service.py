@@ -15,8 +15,8 @@ from luxkontor.checkout.errors import (
 )
 from luxkontor.checkout.schemas import CheckoutRequest
 from luxkontor.checkout.totals import price_checkout_lines
-from luxkontor.database import acquire_advisory_lock
 from luxkontor.orders.models import Order
+from luxkontor.orders.service import lock_user_checkout
 from luxkontor.orders.state_machine import place_order
 from luxkontor.orders.values import PaymentMethod
 from luxkontor.payments.errors import PaymentUnavailableError
@@ -77,7 +77,7 @@ async def check_out_cart(session: AsyncSession, customer: Customer, request: Che
 
 async def _find_placed_order(session: AsyncSession, customer: Customer, request: CheckoutRequest) -> Order | None:
     """Wait for the user's other checkouts, then return the order that request.idempotency_key has placed."""
-    await acquire_advisory_lock(session, f"checkout:{customer.user.id}")
+    await lock_user_checkout(session, customer.user.id)
     parameters = {"user_id": customer.user.id, "idempotency_key": request.idempotency_key}
     order = await session.scalar(PLACED_ORDER_STATEMENT, parameters)
     if order is not None and order.request_hash != _hash_request(request):

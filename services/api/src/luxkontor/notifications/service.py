@@ -34,7 +34,7 @@ INSTALLATION_IDS = (
     .scalar_subquery()
 )
 LOCK_RECIPIENTS_STATEMENT = (
-    select(User.id, User.language, NotificationSettings, INSTALLATION_IDS)
+    select(User.id, User.company_id, User.language, NotificationSettings, INSTALLATION_IDS)
     .outerjoin(NotificationSettings, NotificationSettings.user_id == User.id)
     .where(User.id == any_(bindparam("user_ids")))
     .order_by(User.id)
@@ -45,6 +45,7 @@ LOCK_RECIPIENTS_STATEMENT = (
 @dataclass(frozen=True)
 class Recipient:
     user_id: UUID
+    company_id: UUID | None
     language: Language
     settings: NotificationSettingsFields
     # The installations that have an active push token.
@@ -80,11 +81,12 @@ async def lock_recipients(session: AsyncSession, user_ids: Collection[UUID]) -> 
     return [
         Recipient(
             user_id=user_id,
+            company_id=company_id,
             language=language,
             settings=NotificationSettingsFields.model_validate(settings or DEFAULT_NOTIFICATION_SETTINGS),
             installation_ids=list(installation_ids or ()),
         )
-        for user_id, language, settings, installation_ids in rows
+        for user_id, company_id, language, settings, installation_ids in rows
     ]
 
 
@@ -95,14 +97,18 @@ async def create_notifications(
     kind: NotificationKind,
     texts: Mapping[Language, NotificationText],
     target_id: UUID | None = None,
+    company_id: UUID | None = None,
     ignore_kind_setting: bool = False,
 ) -> list[Notification]:
     """Create one notification per user, in that user's language, and deliver it when the transaction commits.
 
+    With company_id, users who do not belong to that company are skipped.
     With ignore_kind_setting, only the user's main switch can mute it.
     """
     notifications = []
     for recipient in await lock_recipients(session, user_ids):
+        if company_id is not None and recipient.company_id != company_id:
+            continue
         is_enabled = recipient.settings.enabled and (ignore_kind_setting or recipient.settings.is_kind_enabled(kind))
         notification = Notification(
             id=uuid4(),

@@ -16,6 +16,11 @@ async def lock_order_feed(session: AsyncSession) -> None:
     await acquire_advisory_lock(session, "orders")
 
 
+async def lock_user_checkout(session: AsyncSession, user_id: UUID) -> None:
+    """Keep other transactions from placing an order for the user."""
+    await acquire_advisory_lock(session, f"checkout:{user_id}")
+
+
 async def get_company_order(session: AsyncSession, *, company_id: UUID | None, order_id: UUID) -> Order:
     order = await session.get(Order, order_id)
     if order is None or order.company_id != company_id:

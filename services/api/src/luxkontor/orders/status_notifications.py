@@ -12,7 +12,14 @@ async def notify_order_status(session: AsyncSession, order: Order, status: Order
     if order.user_id is None or status is OrderStatus.PENDING_PAYMENT:
         return
     texts = translate_notification(f"orders.{status}", number=order.number)
-    await create_notifications(
-        session, user_ids=[order.user_id], kind=NotificationKind.ORDER_STATUS, texts=texts, target_id=order.id
+    # A user who has left the company since ordering must not learn about its orders.
+    notifications = await create_notifications(
+        session,
+        user_ids=[order.user_id],
+        kind=NotificationKind.ORDER_STATUS,
+        texts=texts,
+        target_id=order.id,
+        company_id=order.company_id,
     )
-    enqueue_order_mail(session, order, status)
+    if notifications:
+        enqueue_order_mail(session, order, status)

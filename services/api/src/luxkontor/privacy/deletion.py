@@ -6,10 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.accounts.login_sessions import end_login_sessions
 from luxkontor.accounts.models import LoginSession, User
-from luxkontor.database import acquire_advisory_lock
-from luxkontor.jobs.models import Job
 from luxkontor.orders.models import Order
-from luxkontor.orders.service import lock_order_feed
+from luxkontor.orders.service import lock_order_feed, lock_user_checkout
 from luxkontor.orders.state_machine import update_order_status
 from luxkontor.orders.values import OrderStatus
 from luxkontor.realtime.events import ChangeEvent, publish_events
@@ -28,9 +26,6 @@ LOCK_STOCK_STATEMENT = (
 
 async def delete_user_data(session: AsyncSession, user_id: UUID) -> None:
     """Cancel the unpaid orders, anonymize all orders and delete the user. Foreign keys cascade to every other row."""
-    # This waits for a job that a worker is running, so it comes before any lock that other requests need.
-    await session.execute(delete(Job).where(Job.user_id == user_id))
-
     orders = await _lock_orders(session, user_id)
     unpaid_orders = [order for order in orders if order.status is OrderStatus.PENDING_PAYMENT]
     # The first cancellation takes the order feed lock, so the stock rows of all cancellations are locked before it.
@@ -48,7 +43,7 @@ async def delete_user_data(session: AsyncSession, user_id: UUID) -> None:
 
 async def _lock_orders(session: AsyncSession, user_id: UUID) -> Sequence[Order]:
     """Lock the user's orders against status changes, and the user's checkout against new orders."""
-    await acquire_advisory_lock(session, f"checkout:{user_id}")
+    await lock_user_checkout(session, user_id)
     statement = select(Order).where(Order.user_id == user_id).order_by(Order.id).with_for_update()
     return (await session.scalars(statement)).all()
 

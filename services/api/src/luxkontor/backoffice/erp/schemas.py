@@ -6,13 +6,13 @@ from typing import Annotated, Self
 from pydantic import Field, model_validator
 
 from luxkontor.backoffice.orders import FulfillmentStatus
+from luxkontor.imports.values.numbers import MAX_PRICE
 from luxkontor.orders.schemas import OrderResponse
 from luxkontor.orders.values import Tracking
 from luxkontor.schemas import ApiModel, ArticleNo, Money, limit_text
 
 MAX_ITEM_COUNT = 10_000
 MAX_ON_HAND_QUANTITY = 999_999_999
-MAX_NET_PRICE = 9_999_999
 
 
 class ErpRequest(ApiModel, extra="forbid"):
@@ -65,7 +65,7 @@ class ErpStockUpdate(ErpRequest):
 class ErpPriceItem(ErpRequest):
     price_list_id: Annotated[str, limit_text(64, min_length=1)]
     article_no: ArticleNo
-    net_price: Annotated[Money, Field(gt=0, le=MAX_NET_PRICE)] | None = Field(description="Null removes the price.")
+    net_price: Annotated[Money, Field(gt=0, le=MAX_PRICE)] | None = Field(description="Null removes the price.")
     valid_until: date | None = None
 
 
