@@ -5,7 +5,10 @@ import type { ReactElement } from "react";
 
 import { ErrorBoundary } from "../components/ErrorBoundary";
 import { AccountScreen } from "../modules/account/screens/AccountScreen";
+import { QuickOrderScreen } from "../modules/cart/screens/QuickOrderScreen";
 import { ProductScreen } from "../modules/catalog/screens/ProductScreen";
+import { CheckoutScreen } from "../modules/checkout/screens/CheckoutScreen";
+import { OrderConfirmationScreen } from "../modules/checkout/screens/OrderConfirmationScreen";
 import { OrderScreen } from "../modules/orders/screens/OrderScreen";
 import { OrdersScreen } from "../modules/orders/screens/OrdersScreen";
 import { SignInScreen } from "../modules/session/screens/SignInScreen";
@@ -37,6 +40,13 @@ export function RootNavigator() {
 
       <Stack.Screen name="Product" component={ProductScreen} options={{ title: t("catalog.product") }} />
 
+      <Stack.Screen name="QuickOrder" component={QuickOrderScreen} options={{ title: t("cart.quickOrder") }} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} options={{ title: t("checkout.title") }} />
+      <Stack.Screen
+        name="OrderConfirmation"
+        component={OrderConfirmationScreen}
+        options={{ title: t("checkout.confirmationTitle") }}
+      />
       <Stack.Screen name="Orders" component={OrdersScreen} options={{ title: t("orders.title") }} />
       <Stack.Screen name="Order" component={OrderScreen} options={{ title: t("orders.order") }} />
     </Stack.Navigator>

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { ErrorBoundary } from "../components/ErrorBoundary";
 import { CartScreen } from "../modules/cart/screens/CartScreen";
 import { CatalogScreen } from "../modules/catalog/screens/CatalogScreen";
+import { useCheckoutOutcomeToast } from "../modules/checkout/hooks/useCheckoutOutcomeToast";
 import { DashboardScreen } from "../modules/dashboard/screens/DashboardScreen";
 import { ProjectsScreen } from "../modules/projects/screens/ProjectsScreen";
 import { ScanScreen } from "../modules/scanner/screens/ScanScreen";
@@ -24,6 +25,7 @@ function renderScreenLayout({ children }: { children: ReactElement }) {
 
 export function TabNavigator() {
   useExpiredSessionPrompt();
+  useCheckoutOutcomeToast();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

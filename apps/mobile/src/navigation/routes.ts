@@ -30,7 +30,10 @@ export type RootStackParamList = {
   Project: { projectId: string };
   SharedProject: { token: string };
 
+  QuickOrder: undefined;
   Checkout: undefined;
+  /** Opens the payment page when the order awaits its payment. */
+  OrderConfirmation: { orderId: string };
   Orders: undefined;
   Order: { orderId: string };
 

@@ -12,18 +12,29 @@ export type DataTopic =
   | "cart"
   | "catalog"
   | "checkout"
+  | "deliveryDetails"
   | "notifications"
   | "orders"
   | "prices"
   | "projectEvents"
   | "projects"
   | "pushPermission"
+  | "quickOrder"
   | "scans"
   | "settings"
   | "stock";
 
 export type SyncName =
-  "account" | "addresses" | "analytics" | "cart" | "catalog" | "orders" | "prices" | "projects" | "pushToken";
+  | "account"
+  | "addresses"
+  | "analytics"
+  | "cart"
+  | "catalog"
+  | "checkout"
+  | "orders"
+  | "prices"
+  | "projects"
+  | "pushToken";
 
 export interface SyncScheduler {
   /** Resolves when a run that started after this call has finished, and rejects with that run's error. */

@@ -28,4 +28,34 @@ export const orders = {
   },
   signInTitle: { de: "Ihre Bestellungen", en: "Your orders" },
   signInMessage: { de: "Melden Sie sich an, um Ihre Bestellungen zu sehen.", en: "Sign in to see your orders." },
+  offlineHint: {
+    de: "Offline: Sie sehen den zuletzt geladenen Stand.",
+    en: "Offline: you are seeing the last loaded status.",
+  },
+  payment: { de: "Zahlung", en: "Payment" },
+  payment_invoice: { de: "Auf Rechnung", en: "Invoice on account" },
+  payment_online: { de: "Online mit Karte oder SEPA-Lastschrift", en: "Online by card or SEPA direct debit" },
+  resumePayment: { de: "Zahlung fortsetzen", en: "Continue payment" },
+  paymentOffline: { de: "Zum Bezahlen brauchen Sie eine Verbindung.", en: "You need a connection to pay." },
+  cancelledUnpaid: {
+    de: "Die Zahlung wurde nicht abgeschlossen. Die Positionen wurden zurück in den Warenkorb gelegt.",
+    en: "The payment was not completed. The items were returned to the cart.",
+  },
+  openCart: { de: "Zum Warenkorb", en: "Open cart" },
+  reorderAdded: {
+    de: {
+      one: "1 Position liegt zum aktuellen Preis im Warenkorb.",
+      other: "{{count}} Positionen liegen zu den aktuellen Preisen im Warenkorb.",
+    },
+    en: {
+      one: "1 item is in the cart at the current price.",
+      other: "{{count}} items are in the cart at current prices.",
+    },
+  },
+  reorderEmpty: { de: "Es wurde nichts in den Warenkorb gelegt.", en: "Nothing was added to the cart." },
+  reorderUnavailable: { de: "Ausgelassen, weil nicht mehr lieferbar", en: "Left out because discontinued" },
+  reorderOverLimit: {
+    de: "Ausgelassen, weil der Warenkorb nur {{limit}} Positionen fasst",
+    en: "Left out because the cart holds only {{limit}} items",
+  },
 } satisfies Messages;

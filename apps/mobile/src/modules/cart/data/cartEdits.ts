@@ -4,6 +4,7 @@ import type { DataContext } from "../../../runtime/DataContext";
 import { MAX_LINE_COUNT, MAX_QUANTITY } from "../../pricing/lib/limits";
 import { readPricedVariants } from "../../products/data/pricedVariants";
 import { type CartLine, editCartLines, readCartLines } from "./cartLines";
+import { readDeliveryDetails, restoreDeliveryTexts } from "./deliveryDetails";
 
 /** What happened to each requested line. */
 export interface CartAddition {
@@ -16,13 +17,56 @@ export interface CartAddition {
   overLimit: CartLine[];
 }
 
+export interface VariantReplacement {
+  oldVariantId: string;
+  newVariantId: string;
+}
+
 async function readQuantities(transaction: SqlConnection, ownerId: string): Promise<Map<string, number>> {
   return new Map((await readCartLines(transaction, ownerId)).map((line) => [line.variantId, line.quantity]));
 }
 
-export async function setCartQuantities(context: DataContext, lines: CartLine[]): Promise<void> {
-  await context.writeData(["cart"], (transaction) => editCartLines(transaction, context, lines));
+async function writeCart<Result>(
+  context: DataContext,
+  task: (transaction: SqlConnection) => Promise<Result>,
+): Promise<Result> {
+  const result = await context.writeData(["cart"], task);
   context.requestSync("cart");
+  return result;
+}
+
+export function setCartQuantities(context: DataContext, lines: CartLine[]): Promise<void> {
+  return writeCart(context, (transaction) => editCartLines(transaction, context, lines));
+}
+
+/** Returns the removed lines, which setCartQuantities restores. */
+export function removeCartLines(context: DataContext, variantIds: string[]): Promise<CartLine[]> {
+  const removedIds = new Set(variantIds);
+  return writeCart(context, async (transaction) => {
+    const lines = (await readCartLines(transaction, context.ownerId)).filter((line) => removedIds.has(line.variantId));
+    const removals = lines.map((line) => ({ ...line, quantity: 0 }));
+    await editCartLines(transaction, context, removals);
+    return lines;
+  });
+}
+
+/** Moves a line's quantity to another variant. It merges with that variant's line, up to MAX_QUANTITY. */
+export function replaceCartVariant(
+  context: DataContext,
+  { oldVariantId, newVariantId }: VariantReplacement,
+): Promise<{ isCapped: boolean }> {
+  return writeCart(context, async (transaction) => {
+    const quantities = await readQuantities(transaction, context.ownerId);
+    const movedQuantity = quantities.get(oldVariantId);
+    if (movedQuantity === undefined || oldVariantId === newVariantId) return { isCapped: false };
+
+    const mergedQuantity = (quantities.get(newVariantId) ?? 0) + movedQuantity;
+    await editCartLines(transaction, context, [
+      { variantId: oldVariantId, quantity: 0 },
+      { variantId: newVariantId, quantity: Math.min(mergedQuantity, MAX_QUANTITY) },
+    ]);
+    return { isCapped: mergedQuantity > MAX_QUANTITY };
+  });
 }
 
 /** Merges lines into the cart within the caller's transaction. */
@@ -56,13 +100,11 @@ export async function mergeIntoCart(
   return addition;
 }
 
-export async function addToCart(context: DataContext, lines: CartLine[]): Promise<CartAddition> {
-  const addition = await context.writeData(["cart"], (transaction) => mergeIntoCart(transaction, context, lines));
-  context.requestSync("cart");
-  return addition;
+export function addToCart(context: DataContext, lines: CartLine[]): Promise<CartAddition> {
+  return writeCart(context, (transaction) => mergeIntoCart(transaction, context, lines));
 }
 
-/** Adds the guest's lines to the cart of the user who signs in. No line is left out. */
+/** Adds the guest's lines and delivery texts to the cart of the user who signs in. No line is left out. */
 export async function mergeGuestCart(
   transaction: SqlConnection,
   userContext: Pick<DataContext, "ownerId" | "services">,
@@ -73,4 +115,5 @@ export async function mergeGuestCart(
     quantity: Math.min((quantities.get(variantId) ?? 0) + quantity, MAX_QUANTITY),
   }));
   await editCartLines(transaction, userContext, lines);
+  await restoreDeliveryTexts(transaction, userContext.ownerId, await readDeliveryDetails(transaction, GUEST_OWNER_ID));
 }

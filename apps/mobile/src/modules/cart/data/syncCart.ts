@@ -1,7 +1,7 @@
 import { readBody, type Schemas } from "@luxkontor/api-client";
 
 import { defineStoredValue } from "../../../database/storedValue";
-import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
+import type { SqlConnection, SqlReader } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
 import { cartQueue, readCartLines, storeCartLines } from "./cartLines";
 
@@ -19,8 +19,13 @@ export async function storeServerCart(
   await storedCartRevision.writeValue(transaction, ownerId, cart.revision);
 }
 
+async function hasUnknownVariants(reader: SqlReader, ownerId: string): Promise<boolean> {
+  const sql = "SELECT 1 FROM cart_lines WHERE owner_id = ? AND variant_id NOT IN (SELECT id FROM variants) LIMIT 1";
+  return (await reader.selectRows(sql, [ownerId])).length > 0;
+}
+
 /** Sends the queued changes in order. Each answer holds the whole cart, so it is fetched only when none is queued. */
-export async function syncCart({ api, ownerId, user, writeData }: DataContext): Promise<void> {
+export async function syncCart({ api, database, ownerId, requestSync, user, writeData }: DataContext): Promise<void> {
   if (!user) return;
   const claimNextChange = () => writeData([], (transaction) => cartQueue.claimNextChange(transaction, ownerId));
 
@@ -38,4 +43,5 @@ export async function syncCart({ api, ownerId, user, writeData }: DataContext): 
     });
     change = await claimNextChange();
   }
+  if (await hasUnknownVariants(database, ownerId)) requestSync("catalog");
 }

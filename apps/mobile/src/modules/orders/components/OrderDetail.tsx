@@ -1,37 +1,59 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Button, Heading, Screen, XStack, YStack } from "@luxkontor/ui";
+import { Heading, Screen, XStack, YStack } from "@luxkontor/ui";
+import { useEffect } from "react";
 
 import { CardList } from "../../../components/CardList";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { usePullToRefresh } from "../../../runtime/usePullToRefresh";
-import { useAddToCart } from "../../cart/hooks/useAddToCart";
 import { TotalsCard } from "../../pricing/components/TotalsCard";
-import { parseMoney } from "../../pricing/lib/money";
 import { usePricedVariants } from "../../products/hooks/usePricedVariants";
 import type { Order } from "../data/orders";
+import { usePaymentPolling } from "../hooks/usePayment";
 import { getOrderTitle } from "../lib/getOrderTitle";
+import { getOrderTotals } from "../lib/getOrderTotals";
+import { OrderFacts } from "./OrderFacts";
 import { OrderLineRow } from "./OrderLineRow";
 import { OrderStatusBadge } from "./OrderStatusBadge";
 import { OrderTimeline } from "./OrderTimeline";
+import { PayButton } from "./PayButton";
+import { PaymentNotice } from "./PaymentNotice";
+import { ReorderButton } from "./ReorderButton";
+import { ShareOrderButton } from "./ShareOrderButton";
 
 export function OrderDetail({ order }: { order: Order }) {
   const translator = useTranslation();
+  const navigation = useAppNavigation();
   const { data: variants } = usePricedVariants(order.lines.map((line) => line.variantId));
-  const addToCart = useAddToCart();
   const refreshProps = usePullToRefresh(["orders"]);
-  const totals = {
-    netCents: parseMoney(order.net),
-    vatCents: parseMoney(order.vat),
-    grossCents: parseMoney(order.gross),
-    vatRate: order.vatRate,
-  };
+  const isClosed = order.status === "delivered" || order.status === "cancelled";
+
+  usePaymentPolling(order);
+  useEffect(() => {
+    navigation.setOptions({ headerRight: () => <ShareOrderButton order={order} /> });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation, order]);
 
   return (
-    <Screen footer={<Button label={translator.t("orders.reorder")} onPress={() => addToCart.mutate(order.lines)} />}>
+    <Screen
+      footer={
+        order.paymentUrl ? (
+          <PayButton orderId={order.id} paymentUrl={order.paymentUrl} />
+        ) : (
+          <ReorderButton order={order} />
+        )
+      }
+    >
       <CardList
         {...refreshProps}
         items={order.lines}
         keyExtractor={(line) => line.variantId}
-        renderRow={(line) => <OrderLineRow line={line} thumbnailUrl={variants?.get(line.variantId)?.thumbnailUrl} />}
+        renderRow={(line) => (
+          <OrderLineRow
+            line={line}
+            thumbnailUrl={variants?.get(line.variantId)?.thumbnailUrl}
+            showsBackorder={!isClosed}
+          />
+        )}
         ListHeaderComponent={
           <YStack gap={12} paddingTop={8} paddingBottom={12}>
             <XStack gap={12}>
@@ -40,12 +62,14 @@ export function OrderDetail({ order }: { order: Order }) {
               </Heading>
               <OrderStatusBadge status={order.status} />
             </XStack>
+            <PaymentNotice order={order} />
             <OrderTimeline order={order} />
           </YStack>
         }
         ListFooterComponent={
           <YStack gap={12} paddingTop={12}>
-            <TotalsCard totals={totals} />
+            <TotalsCard totals={getOrderTotals(order)} />
+            <OrderFacts order={order} />
           </YStack>
         }
       />

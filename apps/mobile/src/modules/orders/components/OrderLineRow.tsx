@@ -3,27 +3,36 @@ import { useTranslation } from "@luxkontor/i18n";
 import { Text, Touchable, XStack, YStack } from "@luxkontor/ui";
 
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { BackorderLabel } from "../../cart/components/BackorderLabel";
 import { parseMoney } from "../../pricing/lib/money";
 import { ProductThumbnail } from "../../products/components/ProductThumbnail";
 
 interface OrderLineRowProps {
   line: Schemas["OrderLine"];
   thumbnailUrl: string | null | undefined;
+  showsBackorder?: boolean;
 }
 
-export function OrderLineRow({ line, thumbnailUrl }: OrderLineRowProps) {
-  const { formatMoney, formatNumber } = useTranslation();
+export function OrderLineRow({ line, thumbnailUrl, showsBackorder = true }: OrderLineRowProps) {
+  const { t, formatMoney, formatNumber } = useTranslation();
   const navigation = useAppNavigation();
+  const unitCents = parseMoney(line.unitNet);
   return (
     <Touchable onPress={() => navigation.navigate("Product", { articleNo: line.articleNo })}>
       <XStack gap={12} paddingHorizontal={14} paddingVertical={10}>
         <ProductThumbnail url={thumbnailUrl} size={44} />
-        <YStack flex={1}>
-          <Text>{`${formatNumber(line.quantity)} × ${line.name}`}</Text>
+        <YStack flex={1} gap={1}>
+          <XStack alignItems="flex-start" gap={8}>
+            <Text flex={1}>{`${formatNumber(line.quantity)} × ${line.name}`}</Text>
+            <Text>{formatMoney(unitCents * line.quantity)}</Text>
+          </XStack>
           <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8}>
             <Text variant="code">{line.articleNo}</Text>
-            <Text>{formatMoney(parseMoney(line.unitNet) * line.quantity)}</Text>
+            {line.quantity > 1 && (
+              <Text variant="caption">{t("common.unitPrice", { price: formatMoney(unitCents) })}</Text>
+            )}
           </XStack>
+          {showsBackorder && line.backorderQuantity > 0 && <BackorderLabel backorder={line} />}
         </YStack>
       </XStack>
     </Touchable>

@@ -1,14 +1,18 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Button, EmptyState, ListSkeleton, ScrollContent } from "@luxkontor/ui";
+import { Button, EmptyState, ListSkeleton, Notice, ScrollContent, YStack } from "@luxkontor/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import Package from "lucide-react-native/icons/package";
 import PackageSearch from "lucide-react-native/icons/package-search";
 
 import { CardList } from "../../../components/CardList";
 import { ErrorState } from "../../../components/ErrorState";
 import { useOpenTab } from "../../../navigation/useAppNavigation";
+import { useLocalQuery } from "../../../runtime/useLocalQuery";
 import { usePullToRefresh } from "../../../runtime/usePullToRefresh";
+import { useDataContext, useIsOnline, useSyncStatus } from "../../../runtime/useRuntime";
 import type { Order } from "../data/orders";
+import { hasSyncedOrders } from "../data/syncOrders";
 import { OrderRow } from "./OrderRow";
 
 interface OrderListProps {
@@ -22,6 +26,12 @@ interface OrderListProps {
 function EmptyOrderList({ isFiltered }: { isFiltered: boolean }) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const { requestSync } = useDataContext();
+  const syncError = useSyncStatus("orders").error;
+  const isSynced = useLocalQuery({ key: ["hasSyncedOrders"], topics: ["orders"], readData: hasSyncedOrders }).data;
+
+  if (!isSynced)
+    return syncError ? <ErrorState error={syncError} onRetry={() => requestSync("orders")} /> : <ListSkeleton />;
   if (isFiltered) {
     return <EmptyState icon={PackageSearch} title={t("orders.noMatchTitle")} message={t("orders.noMatchMessage")} />;
   }
@@ -33,7 +43,9 @@ function EmptyOrderList({ isFiltered }: { isFiltered: boolean }) {
 }
 
 export function OrderList({ ordersQuery, isFiltered, selectedOrderId, onSelect, onEndReached }: OrderListProps) {
+  const { t } = useTranslation();
   const refreshProps = usePullToRefresh(["orders"]);
+  const isOnline = useIsOnline();
 
   if (ordersQuery.isError) return <ErrorState error={ordersQuery.error} onRetry={ordersQuery.refetch} />;
   if (ordersQuery.isPending) {
@@ -57,6 +69,13 @@ export function OrderList({ ordersQuery, isFiltered, selectedOrderId, onSelect, 
         />
       )}
       onEndReached={onEndReached}
+      ListHeaderComponent={
+        isOnline || ordersQuery.data.length === 0 ? null : (
+          <YStack paddingBottom={12}>
+            <Notice icon={CloudOff} message={t("orders.offlineHint")} />
+          </YStack>
+        )
+      }
       ListEmptyComponent={<EmptyOrderList isFiltered={isFiltered} />}
     />
   );

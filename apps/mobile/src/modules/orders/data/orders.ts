@@ -3,6 +3,8 @@ import type { Schemas } from "@luxkontor/api-client";
 import { insertRows } from "../../../database/insertRows";
 import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
+import { restoreDeliveryTexts } from "../../cart/data/deliveryDetails";
+import { isCancelledUnpaid } from "../lib/paymentState";
 
 export type Order = Schemas["OrderResponse"];
 export type OrderStatus = Schemas["OrderStatus"];
@@ -20,8 +22,18 @@ function createSearchText({ number, reference, lines }: Order): string {
   return [number, reference, ...lines.flatMap((line) => [line.articleNo, line.name])].join(" ").toLowerCase();
 }
 
+/** The server returns the lines of an unpaid order to the cart. This returns its reference and note, once. */
+async function restoreTextsOfUnpaidOrders(transaction: SqlConnection, ownerId: string, orders: Order[]): Promise<void> {
+  const sql = "SELECT 1 FROM orders WHERE owner_id = ? AND id = ? AND status = 'pending_payment'";
+  for (const order of orders.filter((order) => order.userId === ownerId && isCancelledUnpaid(order))) {
+    const wasPending = (await transaction.selectRows(sql, [ownerId, order.id])).length > 0;
+    if (wasPending) await restoreDeliveryTexts(transaction, ownerId, order);
+  }
+}
+
 /** Stores orders. A copy that is older than the stored one is ignored, so responses can arrive in any order. */
 export async function storeOrders(transaction: SqlConnection, ownerId: string, orders: Order[]): Promise<void> {
+  await restoreTextsOfUnpaidOrders(transaction, ownerId, orders);
   const rows = orders.map((order) => ({
     owner_id: ownerId,
     id: order.id,

@@ -2,6 +2,7 @@ import type { SyncName, SyncScheduler } from "../../../runtime/DataContext";
 import { syncAddresses } from "../../addresses/data/addresses";
 import { syncAnalytics } from "../../analytics/data/events";
 import { syncCart } from "../../cart/data/syncCart";
+import { syncCheckout } from "../../checkout/data/syncCheckout";
 import { syncPushToken } from "../../notifications/data/syncPushToken";
 import { syncOrders } from "../../orders/data/syncOrders";
 import { syncCatalog } from "../../products/data/syncCatalog";
@@ -16,6 +17,7 @@ export const SYNC_TASKS: Record<SyncName, SyncTask> = {
   analytics: syncAnalytics,
   cart: syncCart,
   catalog: syncCatalog,
+  checkout: syncCheckout,
   orders: syncOrders,
   prices: syncPrices,
   projects: syncProjects,
