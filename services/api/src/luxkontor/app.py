@@ -15,6 +15,7 @@ from luxkontor.backoffice.routes.sign_in import redirect_to_staff_sign_in
 from luxkontor.body_limit import BodyLimitMiddleware
 from luxkontor.cart.routes import router as cart_router
 from luxkontor.catalog.media import MEDIA_PATH, MediaFiles
+from luxkontor.catalog.product_page import router as product_page_router
 from luxkontor.catalog.routes import router as catalog_router
 from luxkontor.checkout.routes import router as checkout_router
 from luxkontor.database import create_engine, create_session_factory
@@ -38,6 +39,7 @@ from luxkontor.stock.routes import router as stock_router
 ROUTERS = (
     stock_router,
     catalog_router,
+    product_page_router,
     pricing_router,
     orders_router,
     cart_router,
