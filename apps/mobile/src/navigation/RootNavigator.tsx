@@ -11,6 +11,7 @@ import { CheckoutScreen } from "../modules/checkout/screens/CheckoutScreen";
 import { OrderConfirmationScreen } from "../modules/checkout/screens/OrderConfirmationScreen";
 import { OrderScreen } from "../modules/orders/screens/OrderScreen";
 import { OrdersScreen } from "../modules/orders/screens/OrdersScreen";
+import { ProjectScanScreen } from "../modules/scanner/screens/ProjectScanScreen";
 import { SignInScreen } from "../modules/session/screens/SignInScreen";
 import type { RootStackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
