@@ -243,6 +243,18 @@ async def test_deleted_article_is_deactivated(import_file, get_product):
     assert (await get_product())["active"] is False
 
 
+async def test_deletion_of_an_unknown_article_is_rejected(import_file):
+    report = await import_file(create_document("", transaction="T_UPDATE_PRODUCTS", mode="delete"))
+
+    assert list_errors(report) == [(1, "articleNo", "unknown_article")]
+
+
+async def test_article_with_variant_supplements_is_rejected(import_file):
+    features = create_element("PRODUCT_FEATURES", "<FEATURE><VARIANTS><VARIANT/></VARIANTS></FEATURE>")
+
+    assert list_errors(await import_file(create_document(PRICE + features))) == [(1, None, "unsupported_variants")]
+
+
 async def test_external_entity_is_not_resolved(import_file, tmp_path):
     secret_path = tmp_path / "secret.txt"
     secret_path.write_text("secret")

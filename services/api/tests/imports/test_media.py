@@ -60,6 +60,23 @@ async def test_import_without_media_files_keeps_the_stored_ones(import_file, sou
     ]
 
 
+async def test_empty_cells_keep_the_stored_media(import_file, source_directory):
+    await import_file(CATALOG, media_source_directory=source_directory)
+
+    report = await import_file(HEADER + "A;Spot;10;;", media_source_directory=source_directory)
+
+    assert list_statuses(report) == ["unchanged"]
+
+
+async def test_named_images_replace_the_stored_ones(import_file, get_product, source_directory):
+    await import_file(CATALOG, media_source_directory=source_directory)
+    _, side_url = (await get_product())["imageUrls"]
+
+    await import_file(HEADER + "A;Spot;10;side.png", media_source_directory=source_directory)
+
+    assert (await get_product())["imageUrls"] == [side_url]
+
+
 async def test_url_causes_a_warning(import_file, source_directory):
     report = await import_file(HEADER + "A;Spot;10;https://example.com/a.png", media_source_directory=source_directory)
 

@@ -51,6 +51,8 @@ def group_records(records: Sequence[Record], stored_parents: Mapping[str, str]) 
             record.add_error("parentArticleNo", InputError("parent_changed", value=stored_parents[record.article_no]))
         elif parent not in stored_products and parents.get(parent, parent) != parent:
             record.add_error("parentArticleNo", InputError("nested_parent", value=parent, parent=parents[parent]))
+        elif parent == record.article_no and parent not in stored_products and _is_update_only(record):
+            record.add_error("articleNo", InputError("unknown_article", value=record.article_no))
         else:
             records_by_parent[parent].append(record)
 
@@ -63,6 +65,10 @@ def group_records(records: Sequence[Record], stored_parents: Mapping[str, str]) 
 
 def _get_parent(record: Record, stored_parents: Mapping[str, str]) -> str:
     return record.values.get("parentArticleNo") or stored_parents.get(record.article_no, record.article_no)
+
+
+def _is_update_only(record: Record) -> bool:
+    return not record.errors and "listPrice" not in record.values and "nameDe" not in record.values
 
 
 def _create_group(

@@ -1,4 +1,4 @@
-"""Applies the records of a group to a product. An absent column changes nothing, and an empty cell clears a value."""
+"""Applies the records of a group to a product. An absent column changes nothing."""
 
 from dataclasses import replace
 
@@ -82,19 +82,16 @@ def _merge_texts(product: ProductState, group: ProductGroup, *, is_complete: boo
 
 
 def _merge_media(product: ProductState, group: ProductGroup, media: ImportedMedia, *, is_complete: bool) -> None:
-    """A name without a file in media has been reported as a warning, and changes nothing."""
-    image_names = [name for record in group.records for name in record.values.get("images") or ()]
-    images = [media.images[name] for name in image_names if name in media.images]
-    if is_complete and group.has_column("images") and len(images) == len(image_names):
-        product.image_urls, product.thumbnail_url = [], None
-    if images:
-        product.image_urls = list(dict.fromkeys([*product.image_urls, *(image.url for image in images)]))
-        product.thumbnail_url = product.thumbnail_url or images[0].thumbnail_url
+    """An empty cell keeps the media, because staff also upload them on the product page.
 
-    if datasheet_name := group.find_first_value("datasheet"):
-        product.datasheet_url = media.datasheet_urls.get(datasheet_name, product.datasheet_url)
-    elif is_complete and group.has_column("datasheet"):
-        product.datasheet_url = None
+    A name without a file in media has been reported as a warning.
+    """
+    image_names = [name for record in group.records for name in record.values.get("images") or ()]
+    if images := [media.images[name] for name in image_names if name in media.images]:
+        kept_urls = [] if is_complete and len(images) == len(image_names) else product.image_urls
+        product.image_urls = list(dict.fromkeys([*kept_urls, *(image.url for image in images)]))
+        product.thumbnail_url = product.thumbnail_url if kept_urls else images[0].thumbnail_url
+    product.datasheet_url = media.datasheet_urls.get(group.find_first_value("datasheet"), product.datasheet_url)
 
 
 def _merge_category(product: ProductState, group: ProductGroup, categories: CategoryTree) -> None:

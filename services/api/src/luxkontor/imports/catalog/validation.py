@@ -16,7 +16,7 @@ GTIN_LENGTH = 14
 async def check_records(session: AsyncSession, report: Report, stored_article_nos: Collection[str]) -> None:
     imported_article_nos = {record.article_no for record in report.records}
     for record in report.records:
-        _check_column_pairs(record)
+        _check_column_pairs(record, report)
         successor = record.values.get("successorArticleNo")
         if successor == record.article_no:
             record.add_error("successorArticleNo", InputError("own_successor"))
@@ -25,12 +25,12 @@ async def check_records(session: AsyncSession, report: Report, stored_article_no
     await _check_eans(session, report)
 
 
-def _check_column_pairs(record: Record) -> None:
+def _check_column_pairs(record: Record, report: Report) -> None:
     values = record.values
     if values.get("cartonGtin") and not values.get("cartonQuantity"):
         record.add_error("cartonQuantity", InputError("incomplete_carton"))
     if values.get("cartonQuantity") and not values.get("cartonGtin"):
-        record.add_error("cartonGtin", InputError("incomplete_carton"))
+        report.add_warning("ignored_carton_quantity", row=record.row, column="cartonQuantity")
     if values.get("categoryEn") and len(values["categoryEn"]) != len(values.get("category") or ()):
         record.add_error("categoryEn", InputError("category_depth_mismatch"))
 

@@ -6,7 +6,7 @@
     {{ t("imports.progress_processed", count=format_number(run.processed_row_count), total=format_number(run.read_row_count)) }}
     {% elif run.media_file_count %}
     {{ t("imports.progress_media", count=format_number(run.media_file_count)) }}
-    {% elif run.attempt_count %}
+    {% elif run.read_row_count %}
     {{ t("imports.progress_read", count=format_number(run.read_row_count)) }}
     {% else %}
     {{ t("imports.progress_queued") }}

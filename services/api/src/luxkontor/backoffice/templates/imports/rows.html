@@ -32,7 +32,7 @@
       {% for item in items %}
       <tr>
         <td>
-          <p class="mono">{{ item.article_no or "–" }}</p>
+          <p class="mono amount">{{ item.article_no or "–" }}</p>
           <p class="caption amount">{{ t("imports.row") }} {{ item.row }}</p>
         </td>
         {% if selected_status == "invalid" %}
