@@ -72,6 +72,13 @@ export class DevApi {
     for (const status of statuses) await this.requestJson(`/dev/orders/${orderId}/status`, { status });
   }
 
+  /** Replaces the faults of the fake push gateway, for all users of the server. */
+  async setPushFaults(faults: { failureRate?: number; invalidTokens?: string[] }): Promise<void> {
+    const init = { method: "PUT", headers: { "Content-Type": "application/json" }, body: JSON.stringify(faults) };
+    const { status } = await fetch(`${this.apiUrl}/dev/fakes/push/faults`, init);
+    if (status !== 204) throw new Error(`PUT /dev/fakes/push/faults must answer 204, got ${status}`);
+  }
+
   /** Submits the real sign-in form at pageUrl and returns the URL to which it redirects. */
   async submitSignInPage(pageUrl: string, email: string): Promise<string | null> {
     const page = await fetch(pageUrl);

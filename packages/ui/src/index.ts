@@ -14,6 +14,7 @@ export { Card, CardSegment, ListCard } from "./primitives/Card";
 export { Chip } from "./primitives/Chip";
 export { EmptyState } from "./primitives/EmptyState";
 export { Heading } from "./primitives/Heading";
+export { HintCard } from "./primitives/HintCard";
 export { Icon, type IconSource } from "./primitives/Icon";
 export { IconButton } from "./primitives/IconButton";
 export { Input } from "./primitives/Input";

@@ -3,6 +3,7 @@ import { NavigationContainer, type Theme, useNavigationContainerRef } from "@rea
 import { useMemo } from "react";
 
 import { useTrackScreenView } from "../modules/analytics/hooks/useTrackScreenView";
+import { NotificationHost } from "../modules/notifications/components/NotificationHost";
 import { useServices } from "../runtime/useRuntime";
 import { createLinkingOptions } from "./linking";
 import { RootNavigator } from "./RootNavigator";
@@ -43,6 +44,7 @@ export function AppNavigation() {
       onStateChange={trackScreenView}
     >
       <RootNavigator />
+      <NotificationHost />
     </NavigationContainer>
   );
 }

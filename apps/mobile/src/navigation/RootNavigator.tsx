@@ -9,6 +9,9 @@ import { QuickOrderScreen } from "../modules/cart/screens/QuickOrderScreen";
 import { ProductScreen } from "../modules/catalog/screens/ProductScreen";
 import { CheckoutScreen } from "../modules/checkout/screens/CheckoutScreen";
 import { OrderConfirmationScreen } from "../modules/checkout/screens/OrderConfirmationScreen";
+import { NotificationSettingsButton } from "../modules/notifications/components/NotificationSettingsButton";
+import { NotificationSettingsScreen } from "../modules/notifications/screens/NotificationSettingsScreen";
+import { NotificationsScreen } from "../modules/notifications/screens/NotificationsScreen";
 import { OrderScreen } from "../modules/orders/screens/OrderScreen";
 import { OrdersScreen } from "../modules/orders/screens/OrdersScreen";
 import { ProjectScanScreen } from "../modules/scanner/screens/ProjectScanScreen";
@@ -50,6 +53,17 @@ export function RootNavigator() {
       />
       <Stack.Screen name="Orders" component={OrdersScreen} options={{ title: t("orders.title") }} />
       <Stack.Screen name="Order" component={OrderScreen} options={{ title: t("orders.order") }} />
+
+      <Stack.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{ title: t("notifications.title"), headerRight: () => <NotificationSettingsButton /> }}
+      />
+      <Stack.Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+        options={{ title: t("notifications.settingsTitle") }}
+      />
     </Stack.Navigator>
   );
 }

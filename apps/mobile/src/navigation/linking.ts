@@ -18,6 +18,7 @@ export function createLinkingOptions({ apiUrl, links }: AppServices): LinkingOpt
         Orders: "orders",
         Order: "orders/:orderId",
         Notifications: "notifications",
+        NotificationSettings: "notifications/settings",
       },
     },
   };

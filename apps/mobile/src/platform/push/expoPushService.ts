@@ -1,6 +1,6 @@
 import { isRunningInExpoGo } from "expo";
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import * as z from "zod/mini";
 
 import type { ChannelNames, PushData, PushPermission, PushService } from "./PushService";
@@ -15,6 +15,8 @@ const pushDataSchema = z.object({
   kind: z.enum(["order_status", "price_update", "news"]),
   targetId: z.nullish(z.guid()),
 });
+
+const isAppActive = (): boolean => AppState.currentState === "active";
 
 function parsePushData({ request }: Notifications.Notification): PushData | null {
   return pushDataSchema.safeParse(request.content.data).data ?? null;
@@ -60,14 +62,17 @@ function requestDeviceToken(): Promise<string | null> {
 export function createExpoPushService(): PushService {
   let reportedToken: unknown;
 
-  // The handler applies only in the foreground, where the app shows its own banner.
+  // The active app shows its own banner. iOS also calls the handler for an inactive one, under the Control Center.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: false,
-      shouldShowList: false,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
+    async handleNotification() {
+      const shouldShow = !isAppActive();
+      return {
+        shouldShowBanner: shouldShow,
+        shouldShowList: shouldShow,
+        shouldPlaySound: shouldShow,
+        shouldSetBadge: shouldShow,
+      };
+    },
   });
 
   return {
@@ -97,7 +102,7 @@ export function createExpoPushService(): PushService {
     onReceive(listener) {
       const subscription = Notifications.addNotificationReceivedListener((notification) => {
         const data = parsePushData(notification);
-        if (data) listener(data);
+        if (data && isAppActive()) listener(data);
       });
       return () => subscription.remove();
     },

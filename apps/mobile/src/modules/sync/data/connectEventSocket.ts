@@ -6,6 +6,8 @@ import ReconnectingWebSocket from "partysocket/ws";
 import type { Unsubscribe } from "../../../platform/Unsubscribe";
 import type { DataContext, SyncName } from "../../../runtime/DataContext";
 import { readTokens } from "../../auth/data/tokens";
+import { receiveLiveNotification } from "../../notifications/data/dueNotifications";
+import { logUnexpectedError } from "../../notifications/lib/logUnexpectedError";
 import { requestOwnerSyncs } from "./syncTasks";
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
@@ -14,6 +16,7 @@ const SYNC_NAMES_BY_EVENT: Partial<Record<Schemas["SocketMessage"]["type"], Sync
   account_changed: "account",
   addresses_changed: "addresses",
   cart_changed: "cart",
+  notifications_changed: "notifications",
   orders_changed: "orders",
   prices_changed: "prices",
   projects_changed: "projects",
@@ -21,6 +24,8 @@ const SYNC_NAMES_BY_EVENT: Partial<Record<Schemas["SocketMessage"]["type"], Sync
 
 function handleMessage(context: DataContext, message: Schemas["SocketMessage"]): void {
   if (message.type === "sync_required") requestOwnerSyncs(context);
+  if (message.type === "notification") receiveLiveNotification(context, message.notification).catch(logUnexpectedError);
+  if (message.type === "notifications_changed") context.requestSync("notificationSettings");
   const syncName = SYNC_NAMES_BY_EVENT[message.type];
   if (syncName) context.requestSync(syncName);
 }
@@ -30,7 +35,8 @@ export function connectEventSocket(context: DataContext): Unsubscribe {
   const { apiUrl, network, secureStorage } = context.services;
   const socket = new ReconnectingWebSocket(`${apiUrl.replace(/^http/, "ws")}/socket`, [], {
     WebSocket: network.WebSocket,
-    minReconnectionDelay: 500,
+    // The random part spreads the reconnects of all devices after a restart of the server.
+    minReconnectionDelay: 500 + Math.random() * 1000,
     connectionTimeout: 8000,
     maxEnqueuedMessages: 0,
   });

@@ -3,6 +3,8 @@ import { syncAddresses } from "../../addresses/data/addresses";
 import { syncAnalytics } from "../../analytics/data/events";
 import { syncCart } from "../../cart/data/syncCart";
 import { syncCheckout } from "../../checkout/data/syncCheckout";
+import { syncNotificationSettings } from "../../notifications/data/notificationSettings";
+import { syncNotifications } from "../../notifications/data/syncNotifications";
 import { syncPushToken } from "../../notifications/data/syncPushToken";
 import { syncOrders } from "../../orders/data/syncOrders";
 import { syncCatalog } from "../../products/data/syncCatalog";
@@ -18,6 +20,8 @@ export const SYNC_TASKS: Record<SyncName, SyncTask> = {
   cart: syncCart,
   catalog: syncCatalog,
   checkout: syncCheckout,
+  notifications: syncNotifications,
+  notificationSettings: syncNotificationSettings,
   orders: syncOrders,
   prices: syncPrices,
   projects: syncProjects,

@@ -1,0 +1,39 @@
+import { readBody } from "@luxkontor/api-client";
+
+import { defineStoredValue } from "../../../database/storedValue";
+import type { DataContext } from "../../../runtime/DataContext";
+import { pullChangeFeed } from "../../../runtime/pullChangeFeed";
+import { getInstallationId } from "./installationId";
+import { storeNotifications } from "./notifications";
+import { sendUnsentReads } from "./readState";
+import { updateTray } from "./tray";
+
+const storedHasSynced = defineStoredValue<boolean>("notifications.hasSynced");
+
+/** Sends the read state and fills the inbox. It is the only writer of inbox entries, and shows none of them. */
+export async function syncNotifications(context: DataContext): Promise<void> {
+  const { api, database, ownerId, user } = context;
+  if (!user) return;
+  await sendUnsentReads(context);
+
+  const installationId = await getInstallationId(context);
+  const isFirstSync = !(await storedHasSynced.readValue(database, ownerId));
+  let hasChanges = false;
+  await pullChangeFeed(context, {
+    topic: "notifications",
+    async fetchPage(cursor) {
+      const page = await readBody(api.GET("/notifications", { params: { query: { cursor, installationId } } }));
+      // The order is stored before its notification, so that every inbox entry opens offline.
+      if (page.items.some((item) => item.kind === "order_status")) await context.runSync("orders");
+      return page;
+    },
+    async storeItems(transaction, notifications) {
+      // The first sync returns the user's history, which must not be replayed.
+      await storeNotifications(transaction, ownerId, notifications, { isShown: isFirstSync });
+      hasChanges = true;
+    },
+  });
+
+  if (isFirstSync) await context.writeData([], (transaction) => storedHasSynced.writeValue(transaction, ownerId, true));
+  if (hasChanges) await updateTray(context);
+}

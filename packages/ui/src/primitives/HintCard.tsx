@@ -1,0 +1,33 @@
+import type { PropsWithChildren } from "react";
+
+import { type Tone, TONE_COLORS } from "../theme/colors";
+import { Card } from "./Card";
+import { Icon, type IconSource } from "./Icon";
+import { XStack, YStack } from "./Stacks";
+import { Text } from "./Text";
+
+interface HintCardProps {
+  icon: IconSource;
+  title: string;
+  message: string;
+  tone?: Tone;
+}
+
+/** The counterpart of EmptyState for one section of a screen. Its children are the next actions. */
+export function HintCard({ icon, title, message, tone = "accent", children }: PropsWithChildren<HintCardProps>) {
+  const { color, background } = TONE_COLORS[tone];
+  return (
+    <Card gap={12}>
+      <XStack alignItems="flex-start" gap={12}>
+        <YStack padding={12} borderRadius="control" backgroundColor={background}>
+          <Icon icon={icon} color={color} size={24} />
+        </YStack>
+        <YStack flex={1} gap={2}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption">{message}</Text>
+        </YStack>
+      </XStack>
+      {children}
+    </Card>
+  );
+}
