@@ -1,8 +1,9 @@
 import { CardSegment } from "@luxkontor/ui";
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
 
 interface CardListProps<Item> extends Omit<FlashListProps<Item>, "data" | "renderItem"> {
+  ref?: Ref<FlashListRef<Item>>;
   items: Item[];
   renderRow: (item: Item, index: number) => ReactNode;
 }

@@ -7,6 +7,7 @@ import { ErrorBoundary } from "../components/ErrorBoundary";
 import { AccountScreen } from "../modules/account/screens/AccountScreen";
 import { QuickOrderScreen } from "../modules/cart/screens/QuickOrderScreen";
 import { ProductScreen } from "../modules/catalog/screens/ProductScreen";
+import { ProductSearchScreen } from "../modules/catalog/screens/ProductSearchScreen";
 import { CheckoutScreen } from "../modules/checkout/screens/CheckoutScreen";
 import { OrderConfirmationScreen } from "../modules/checkout/screens/OrderConfirmationScreen";
 import { NotificationSettingsButton } from "../modules/notifications/components/NotificationSettingsButton";
@@ -43,6 +44,7 @@ export function RootNavigator() {
       <Stack.Screen name="Account" component={AccountScreen} options={{ title: t("account.title") }} />
 
       <Stack.Screen name="Product" component={ProductScreen} options={{ title: t("catalog.product") }} />
+      <Stack.Screen name="ProductSearch" component={ProductSearchScreen} options={{ title: t("catalog.addProduct") }} />
 
       <Stack.Screen name="QuickOrder" component={QuickOrderScreen} options={{ title: t("cart.quickOrder") }} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} options={{ title: t("checkout.title") }} />

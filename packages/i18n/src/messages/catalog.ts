@@ -26,6 +26,11 @@ export const catalog = {
   },
   removeRestrictions: { de: "Im ganzen Katalog suchen", en: "Search the whole catalog" },
   showAllProducts: { de: "Alle Produkte anzeigen", en: "Show all products" },
+  noSelectionTitle: { de: "Kein Produkt ausgewählt", en: "No product selected" },
+  noSelectionMessage: {
+    de: "Hier erscheinen Preis, Bestand und technische Daten.",
+    en: "Price, stock and specifications appear here.",
+  },
   categories: { de: "Kategorien", en: "Categories" },
   allCategories: { de: "Alle Kategorien", en: "All categories" },
 
@@ -59,7 +64,7 @@ export const catalog = {
   product: { de: "Produkt", en: "Product" },
   shareProduct: { de: "Produkt teilen", en: "Share product" },
   addToCart: { de: "In den Warenkorb", en: "Add to cart" },
-  addToProject: { de: "Zum Projekt hinzufügen", en: "Add to project" },
+  addToProject: { de: "Ins Projekt", en: "Add to project" },
   cartonQuantity: {
     de: "Karton mit {{quantity}} Stück als Menge vorgeschlagen",
     en: "Carton of {{quantity}} proposed as the quantity",

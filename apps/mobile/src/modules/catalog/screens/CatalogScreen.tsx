@@ -1,7 +1,8 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Screen } from "@luxkontor/ui";
+
+import { CatalogBrowser } from "../components/CatalogBrowser";
 
 export function CatalogScreen() {
   const { t } = useTranslation();
-  return <Screen title={t("common.catalogTab")} />;
+  return <CatalogBrowser title={t("common.catalogTab")} />;
 }

@@ -6,6 +6,7 @@ import { defineStoredValue } from "../../../database/storedValue";
 import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
 import { createCategoryRow, createCodeRows, createProductRow, createVariantRows } from "./catalogRows";
+import { indexCategories, indexProducts } from "./searchIndex";
 
 /** Small enough for a slow connection to deliver a page within the request timeout. */
 export const CATALOG_PAGE_SIZE = 250;
@@ -37,6 +38,8 @@ export async function storeCatalogPage(
   await insertRows(transaction, "products", products.map(createProductRow));
   await insertRows(transaction, "variants", products.flatMap(createVariantRows));
   await insertRows(transaction, "variant_codes", products.flatMap(createCodeRows));
+  if (categories.length > 0) await indexCategories(transaction);
+  if (products.length > 0) await indexProducts(transaction, products);
 }
 
 function advanceSyncState(state: CatalogSyncState, page: Schemas["CatalogPage"]): CatalogSyncState {
@@ -49,18 +52,26 @@ function fetchCatalogPage({ api }: DataContext, since: string | undefined): Prom
   return readBody(api.GET("/catalog", { params: { query: { since, limit: CATALOG_PAGE_SIZE } } }));
 }
 
-/** Downloads the catalog changes. Each page commits with its cursor, so an interrupted sync resumes. */
+function commitCatalogPage(context: DataContext, page: Schemas["CatalogPage"], state: CatalogSyncState): Promise<void> {
+  // Stock is refreshed once per sync, not once per page.
+  return context.writeData(page.hasMore ? ["catalog"] : ["catalog", "stock"], async (transaction) => {
+    await storeCatalogPage(transaction, page);
+    await storedSyncState.writeValue(transaction, DEVICE_OWNER_ID, state);
+  });
+}
+
+/**
+ * Downloads the catalog changes. Each page commits with its cursor, so an interrupted sync resumes. The next page is
+ * requested while the current one is stored, so at most two pages are in memory.
+ */
 export async function syncCatalog(context: DataContext): Promise<void> {
   let state = await readCatalogSyncState(context);
-  let hasMore = true;
-  while (hasMore) {
-    const page = await fetchCatalogPage(context, state.cursor);
-    hasMore = page.hasMore;
+  let page: Schemas["CatalogPage"] | null = await fetchCatalogPage(context, state.cursor);
+  while (page) {
     state = advanceSyncState(state, page);
-    // Stock is refreshed once per sync, not once per page.
-    await context.writeData(hasMore ? ["catalog"] : ["catalog", "stock"], async (transaction) => {
-      await storeCatalogPage(transaction, page);
-      await storedSyncState.writeValue(transaction, DEVICE_OWNER_ID, state);
-    });
+    [page] = await Promise.all([
+      page.hasMore ? fetchCatalogPage(context, page.nextCursor) : null,
+      commitCatalogPage(context, page, state),
+    ]);
   }
 }

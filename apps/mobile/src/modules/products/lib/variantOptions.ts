@@ -1,7 +1,5 @@
 import { sortAttributeKeys, type Spec, type Specs } from "./specs";
 
-export const ARTICLE_NO_KEY = "articleNo";
-
 interface SelectableVariant {
   articleNo: string;
   isActive: boolean;
@@ -73,5 +71,5 @@ export function listOptionGroups<Variant extends SelectableVariant>(
   const articleOptions = variants
     .filter((variant) => keys.every((key) => hasSameValue(variant, selected, key)))
     .map((variant) => ({ spec: { value: variant.articleNo, unit: null }, variant, changedKeys: [] }));
-  return articleOptions.length > 1 ? [...groups, { key: ARTICLE_NO_KEY, options: articleOptions }] : groups;
+  return articleOptions.length > 1 ? [...groups, { key: "articleNo", options: articleOptions }] : groups;
 }

@@ -7,10 +7,14 @@ import { ActivityIndicator } from "react-native";
 import { useDataMutation } from "../../../../runtime/useDataMutation";
 import { useLocalQuery } from "../../../../runtime/useLocalQuery";
 import { useIsOnline } from "../../../../runtime/useRuntime";
+import { useTrackEvent } from "../../../analytics/hooks/useTrackEvent";
+import type { PricedVariant } from "../../../products/data/pricedVariants";
+import { getLocalizedName } from "../../../products/lib/variantTexts";
 import { isDatasheetCached, openDatasheet } from "../../data/datasheets";
 
-export function DatasheetRow({ url, productName }: { url: string; productName: string }) {
-  const { t } = useTranslation();
+export function DatasheetRow({ url, variant }: { url: string; variant: PricedVariant }) {
+  const { t, language } = useTranslation();
+  const trackEvent = useTrackEvent();
   const colors = useColors();
   const isOnline = useIsOnline();
   const cacheQuery = useLocalQuery({
@@ -18,9 +22,12 @@ export function DatasheetRow({ url, productName }: { url: string; productName: s
     topics: [],
     readData: (context) => isDatasheetCached(context, url),
   });
-  const opening = useDataMutation(openDatasheet, { onSettled: () => cacheQuery.refetch() });
+  const opening = useDataMutation(openDatasheet, {
+    onSuccess: () => trackEvent("datasheet_opened", { productId: variant.productId }),
+    onSettled: () => cacheQuery.refetch(),
+  });
   const rowProps = { icon: FileText, title: t("catalog.datasheet") };
-  const openFile = (): void => opening.mutate({ url, title: productName });
+  const openFile = (): void => opening.mutate({ url, title: getLocalizedName(variant, language) });
 
   if (cacheQuery.data) return <ListRow {...rowProps} description={t("catalog.datasheetCached")} onPress={openFile} />;
   if (!isOnline) return <ListRow {...rowProps} color="text-muted" description={t("catalog.datasheetOffline")} />;

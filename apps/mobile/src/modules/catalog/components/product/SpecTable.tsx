@@ -3,7 +3,7 @@ import { ListCard, Text, XStack } from "@luxkontor/ui";
 
 import type { ProductDetails } from "../../../products/data/productDetails";
 import { sortSpecKeys } from "../../../products/lib/specs";
-import { formatAttributeValue, getLocalizedName, getSpecLabel } from "../../../products/lib/variantTexts";
+import { formatAttributeValue, getSpecLabel } from "../../../products/lib/variantTexts";
 import { DatasheetRow } from "./DatasheetRow";
 
 function SpecRow({ label, value }: { label: string; value: string }) {
@@ -21,10 +21,10 @@ function SpecRow({ label, value }: { label: string; value: string }) {
 
 export function SpecTable({ product: { datasheetUrl, variant } }: { product: ProductDetails }) {
   const translator = useTranslation();
-  const { t, language } = translator;
+  const { t } = translator;
   return (
     <ListCard>
-      {datasheetUrl ? <DatasheetRow url={datasheetUrl} productName={getLocalizedName(variant, language)} /> : null}
+      {datasheetUrl ? <DatasheetRow url={datasheetUrl} variant={variant} /> : null}
       {sortSpecKeys(Object.keys(variant.specs)).map((key) => {
         const { value = "", unit } = variant.specs[key] ?? {};
         const label = getSpecLabel(key, translator);

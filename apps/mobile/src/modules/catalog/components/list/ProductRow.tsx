@@ -1,0 +1,62 @@
+import { type Translator, useTranslation } from "@luxkontor/i18n";
+import { Badge, Text, Touchable, XStack, YStack } from "@luxkontor/ui";
+
+import { ProductThumbnail } from "../../../products/components/ProductThumbnail";
+import { StockLabel } from "../../../products/components/StockLabel";
+import type { PricedVariant } from "../../../products/data/pricedVariants";
+import type { StockState } from "../../../products/hooks/useStock";
+import { formatAttributeValue, getLocalizedName } from "../../../products/lib/variantTexts";
+
+const KEY_SPECS = ["wattage", "colorTemperature", "ipRating"] as const;
+
+interface ProductRowProps {
+  variant: PricedVariant;
+  stock: StockState;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function describeKeySpecs(variant: PricedVariant, translator: Translator): string {
+  return KEY_SPECS.flatMap((key) => {
+    const value = variant[key];
+    return value === null ? [] : formatAttributeValue(key, value, translator);
+  }).join(" · ");
+}
+
+export function ProductRow({ variant, stock, isSelected, onPress }: ProductRowProps) {
+  const translator = useTranslation();
+  const { t, formatMoney, language } = translator;
+  const keySpecs = describeKeySpecs(variant, translator);
+  return (
+    <Touchable onPress={onPress}>
+      <XStack
+        gap={12}
+        paddingHorizontal={14}
+        paddingVertical={10}
+        backgroundColor={isSelected ? "accent-surface" : "transparent"}
+      >
+        <ProductThumbnail url={variant.thumbnailUrl} size={72} />
+        <YStack flex={1}>
+          <Text variant="strong" numberOfLines={2}>
+            {getLocalizedName(variant, language)}
+          </Text>
+          <Text variant="code">{variant.articleNo}</Text>
+          {keySpecs ? <Text variant="caption">{keySpecs}</Text> : null}
+          <XStack flexWrap="wrap" columnGap={8} marginTop={2}>
+            {variant.isActive ? (
+              <>
+                <StockLabel stock={stock} isCompact />
+                <XStack flexGrow={1} flexWrap="wrap" justifyContent="flex-end" columnGap={6} maxWidth="100%">
+                  {variant.price.isCustomerPrice && <Badge tone="accent" label={t("common.yourPrice")} />}
+                  <Text variant="strong">{formatMoney(variant.price.unitCents)}</Text>
+                </XStack>
+              </>
+            ) : (
+              <Badge tone="danger" label={t("products.discontinued")} />
+            )}
+          </XStack>
+        </YStack>
+      </XStack>
+    </Touchable>
+  );
+}
