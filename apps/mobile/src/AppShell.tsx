@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { OnboardingScreen } from "./modules/onboarding/screens/OnboardingScreen";
+import { SignInLinkHandler } from "./modules/session/components/SignInLinkHandler";
 import { useSettings } from "./modules/settings/hooks/useSettings";
 import { useAutomaticSync } from "./modules/sync/hooks/useAutomaticSync";
 import { AppNavigation } from "./navigation/AppNavigation";
@@ -21,6 +22,7 @@ export function AppShell() {
   return (
     <ToastProvider>
       <StatusBar style="auto" />
+      <SignInLinkHandler />
       <YStack flex={1} paddingLeft={insets.left} paddingRight={insets.right} backgroundColor="background">
         {/* Shrinks every screen to the area above the keyboard. Edge-to-edge Android does not resize the window. */}
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

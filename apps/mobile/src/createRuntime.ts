@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
 import { migrateDatabase } from "./database/migrateDatabase";
@@ -15,13 +16,13 @@ export async function createRuntime(services: AppServices): Promise<AppRuntime> 
 
   const store = createStore<RuntimeState>(() => ({
     context: null,
-    isSessionExpired: false,
+    sessionEndReason: null,
     isConnected: true,
     isReachable: true,
     syncStatuses: {},
   }));
   const scheduler = createSyncScheduler(store, SYNC_TASKS);
-  const runtime = { services, database, store, scheduler, queryClient: createQueryClient() };
+  const runtime = { services, database, store, scheduler, queryClient: createQueryClient(), sessionMutex: new Mutex() };
   await restoreCurrentUser(runtime);
   return runtime;
 }

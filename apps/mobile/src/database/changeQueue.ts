@@ -65,8 +65,8 @@ export function defineChangeQueue<Payload>(kind: string): ChangeQueue<Payload> {
   };
 }
 
-/** Counts the records of ownerId, of any kind, that have a queued change. */
-export async function countUnsyncedRecords(reader: SqlReader, ownerId: string): Promise<number> {
-  const sql = "SELECT DISTINCT kind, record_id FROM change_queue WHERE owner_id = ?";
-  return (await reader.selectRows(sql, [ownerId])).length;
+/** Counts the records of ownerId, of any kind except ignoredKind, that have a queued change. */
+export async function countUnsyncedRecords(reader: SqlReader, ownerId: string, ignoredKind?: string): Promise<number> {
+  const sql = "SELECT DISTINCT kind, record_id FROM change_queue WHERE owner_id = ? AND kind IS NOT ?";
+  return (await reader.selectRows(sql, [ownerId, ignoredKind ?? null])).length;
 }

@@ -4,7 +4,9 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@
 import type { ReactElement } from "react";
 
 import { ErrorBoundary } from "../components/ErrorBoundary";
+import { ProfilePane } from "../modules/account/components/ProfilePane";
 import { AccountScreen } from "../modules/account/screens/AccountScreen";
+import { AddressesPane } from "../modules/addresses/components/AddressesPane";
 import { QuickOrderScreen } from "../modules/cart/screens/QuickOrderScreen";
 import { ProductScreen } from "../modules/catalog/screens/ProductScreen";
 import { ProductSearchScreen } from "../modules/catalog/screens/ProductSearchScreen";
@@ -42,6 +44,8 @@ export function RootNavigator() {
 
       <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: t("common.signIn") }} />
       <Stack.Screen name="Account" component={AccountScreen} options={{ title: t("account.title") }} />
+      <Stack.Screen name="Profile" component={ProfilePane} options={{ title: t("account.profileAndCompany") }} />
+      <Stack.Screen name="Addresses" component={AddressesPane} options={{ title: t("addresses.title") }} />
 
       <Stack.Screen name="Product" component={ProductScreen} options={{ title: t("catalog.product") }} />
       <Stack.Screen name="ProductSearch" component={ProductSearchScreen} options={{ title: t("catalog.addProduct") }} />

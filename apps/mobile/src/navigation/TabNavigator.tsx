@@ -9,7 +9,7 @@ import { useCheckoutOutcomeToast } from "../modules/checkout/hooks/useCheckoutOu
 import { DashboardScreen } from "../modules/dashboard/screens/DashboardScreen";
 import { ProjectsScreen } from "../modules/projects/screens/ProjectsScreen";
 import { ScanScreen } from "../modules/scanner/screens/ScanScreen";
-import { useExpiredSessionPrompt } from "../modules/session/hooks/useExpiredSessionPrompt";
+import { useSessionEndNotice } from "../modules/session/hooks/useSessionEndNotice";
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
 
@@ -24,7 +24,7 @@ function renderScreenLayout({ children }: { children: ReactElement }) {
 }
 
 export function TabNavigator() {
-  useExpiredSessionPrompt();
+  useSessionEndNotice();
   useCheckoutOutcomeToast();
   return (
     <Tab.Navigator

@@ -21,6 +21,8 @@ export type RootStackParamList = {
   /** Goes back when the user has signed in, so the screen below continues with the same data. */
   SignIn: { reason: "checkout" | "expired" | "order" | "sharedProject" } | undefined;
   Account: undefined;
+  Profile: undefined;
+  Addresses: undefined;
 
   Product: { articleNo: string; quantity?: number; target?: ProjectTarget };
   ProductSearch: ProjectTarget;

@@ -1,4 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
+import type { Mutex } from "async-mutex";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { AppServices } from "../platform/AppServices";
@@ -11,11 +12,13 @@ export interface SyncStatus {
   error: unknown;
 }
 
+export type SessionEndReason = "deleted" | "expired" | "signedOut";
+
 export interface RuntimeState {
   /** The current owner's context; null only while the runtime is being created. */
   context: DataContext | null;
-  /** True when the server has ended the user's session and the user has not been told yet. */
-  isSessionExpired: boolean;
+  /** Set from the end of a session until the user has been told. */
+  sessionEndReason: SessionEndReason | null;
   /** True when the device has a network connection. */
   isConnected: boolean;
   /** True when the API answered the last request. */
@@ -29,6 +32,8 @@ export interface AppRuntime {
   database: SqlDatabase;
   queryClient: QueryClient;
   scheduler: SyncScheduler;
+  /** Serializes sign-in, sign-out and the end of a revoked session. */
+  sessionMutex: Mutex;
   store: StoreApi<RuntimeState>;
 }
 

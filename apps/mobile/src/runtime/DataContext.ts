@@ -9,6 +9,7 @@ export type User = Schemas["UserResponse"];
 export type DataTopic =
   | "account"
   | "addresses"
+  | "analytics"
   | "cart"
   | "catalog"
   | "checkout"
@@ -32,6 +33,7 @@ export type SyncName =
   | "cart"
   | "catalog"
   | "checkout"
+  | "logouts"
   | "notifications"
   | "notificationSettings"
   | "orders"

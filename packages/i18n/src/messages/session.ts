@@ -20,4 +20,16 @@ export const session = {
     de: "Gehören Sie zur selben Firma, sehen Sie danach auch die Preise.",
     en: "If you belong to the same company, you will then see the prices too.",
   },
+  register: { de: "Konto erstellen", en: "Create account" },
+  benefit_prices: { de: "Ihre Konditionen", en: "Your prices" },
+  benefitDescription_prices: { de: "Kundenpreise im ganzen Katalog", en: "Customer prices across the catalog" },
+  benefit_orders: { de: "Direkt bestellen", en: "Order directly" },
+  benefitDescription_orders: { de: "Mit Status bis zur Zustellung", en: "With status updates until delivery" },
+  benefit_projects: { de: "Projekte überall", en: "Projects everywhere" },
+  benefitDescription_projects: {
+    de: "Auf Smartphone und Tablet, per Link teilbar",
+    en: "On phone and tablet, shared by link",
+  },
+  ended_signedOut: { de: "Sie sind abgemeldet.", en: "You are signed out." },
+  ended_deleted: { de: "Ihr Konto wurde gelöscht.", en: "Your account has been deleted." },
 } satisfies Messages;

@@ -11,7 +11,7 @@ export function AnalyticsConsentRow() {
   const updateConsent = useDataMutation(updateAnalyticsConsent);
   const { data: analyticsConsent = false } = useLocalQuery({
     key: ["analyticsConsent"],
-    topics: ["account"],
+    topics: ["analytics"],
     readData: ({ database, ownerId }) => readAnalyticsConsent(database, ownerId),
   });
   return (

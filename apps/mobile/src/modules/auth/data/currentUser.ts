@@ -1,11 +1,12 @@
 import type { TokenStore } from "@luxkontor/api-client";
 
-import { DEVICE_OWNER_ID } from "../../../database/owners";
+import { deleteOwnerRows, DEVICE_OWNER_ID } from "../../../database/owners";
 import { defineStoredValue } from "../../../database/storedValue";
 import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
-import { type AppRuntime, getCurrentContext } from "../../../runtime/AppRuntime";
+import { type AppRuntime, getCurrentContext, type SessionEndReason } from "../../../runtime/AppRuntime";
 import type { User } from "../../../runtime/DataContext";
 import { createDataContext } from "./createDataContext";
+import { storedDeletionRequestTime } from "./deletionRequest";
 import { deleteTokens, readTokens, writeTokens } from "./tokens";
 
 const storedUser = defineStoredValue<User | null>("auth.user");
@@ -15,13 +16,7 @@ function createTokenStore(runtime: AppRuntime, userId: string): TokenStore {
   return {
     readTokens: () => readTokens(secureStorage, userId),
     writeTokens: (tokens) => writeTokens(secureStorage, userId, tokens),
-    // The user's rows and queued changes stay, and reappear when the same user signs in again.
-    async onSessionExpired() {
-      if (getCurrentContext(runtime).ownerId !== userId) return;
-      await switchUser(runtime, null);
-      await deleteTokens(secureStorage, userId);
-      runtime.store.setState({ isSessionExpired: true });
-    },
+    onSessionExpired: () => handleRevokedSession(runtime, userId),
   };
 }
 
@@ -53,6 +48,25 @@ export async function switchUser(
   }
   runtime.queryClient.removeQueries({ queryKey: [previousContext.ownerId] });
   activateUser(runtime, user);
+}
+
+/** Returns to the guest. After an expiry, the user's rows and queued changes stay for that user's next sign-in. */
+export async function endUserSession(runtime: AppRuntime, reason: SessionEndReason): Promise<void> {
+  const { ownerId, services } = getCurrentContext(runtime);
+  await switchUser(runtime, null, async (transaction) => {
+    if (reason !== "expired") await deleteOwnerRows(transaction, ownerId);
+  });
+  runtime.store.setState({ sessionEndReason: reason });
+  await Promise.all([deleteTokens(services.secureStorage, ownerId), services.files.deleteDirectory("exports")]);
+}
+
+/** Ends the session of userId after the server has ended it. Of several concurrent calls, only the first acts. */
+export function handleRevokedSession(runtime: AppRuntime, userId: string): Promise<void> {
+  return runtime.sessionMutex.runExclusive(async () => {
+    if (getCurrentContext(runtime).ownerId !== userId) return;
+    const isDeletionRequested = (await storedDeletionRequestTime.readValue(runtime.database, userId)) !== null;
+    await endUserSession(runtime, isDeletionRequested ? "deleted" : "expired");
+  });
 }
 
 /** Stores a newer profile of the current user. */

@@ -2,12 +2,14 @@ import { readBody } from "@luxkontor/api-client";
 
 import { deleteOwnerRows, GUEST_OWNER_ID } from "../../../database/owners";
 import { type AppRuntime, getCurrentContext } from "../../../runtime/AppRuntime";
+import { invalidateTopics } from "../../../runtime/queryClient";
 import { switchUser } from "../../auth/data/currentUser";
 import { type TokenPair, writeTokens } from "../../auth/data/tokens";
 import { mergeGuestCart } from "../../cart/data/cartEdits";
 import { storeServerCart } from "../../cart/data/syncCart";
 import { mergeGuestProjects } from "../../projects/data/mergeGuestProjects";
 import { mergeGuestScans } from "../../scanner/data/mergeGuestScans";
+import { mergeDeviceSettings } from "./mergeDeviceSettings";
 
 /** Makes the user of tokens the current owner and moves the guest's data into the account, in one transaction. */
 export async function startUserSession(runtime: AppRuntime, tokens: TokenPair): Promise<void> {
@@ -21,10 +23,12 @@ export async function startUserSession(runtime: AppRuntime, tokens: TokenPair): 
   await writeTokens(services.secureStorage, user.id, tokens);
   await switchUser(runtime, user, async (transaction) => {
     const userContext = { ownerId: user.id, services };
+    await mergeDeviceSettings(transaction, services, user);
     await storeServerCart(transaction, user.id, serverCart);
     await mergeGuestCart(transaction, userContext);
     await mergeGuestProjects(transaction, userContext);
     await mergeGuestScans(transaction, user.id);
     await deleteOwnerRows(transaction, GUEST_OWNER_ID);
   });
+  await invalidateTopics(runtime.queryClient, ["settings"]);
 }

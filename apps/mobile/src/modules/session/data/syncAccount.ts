@@ -2,15 +2,20 @@ import { readBody } from "@luxkontor/api-client";
 
 import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import type { AppRuntime } from "../../../runtime/AppRuntime";
-import type { DataContext, User } from "../../../runtime/DataContext";
-import { storeAnalyticsConsent } from "../../analytics/data/consent";
+import type { DataContext } from "../../../runtime/DataContext";
+import { storeProfileConsent } from "../../analytics/data/consent";
 import { updateCurrentUser } from "../../auth/data/currentUser";
+import { storedDeletionRequestTime } from "../../auth/data/deletionRequest";
 import { mergeProfileChanges, profileQueue } from "../../settings/data/profileChanges";
 
-/** Applies the consent of the server's profile, unless a newer decision is queued. */
-export async function storeProfileConsent(transaction: SqlConnection, profile: User): Promise<void> {
-  const queuedFields = mergeProfileChanges(await profileQueue.listChanges(transaction, profile.id));
-  await storeAnalyticsConsent(transaction, profile.id, queuedFields.analyticsConsent ?? profile.analyticsConsent);
+const MAX_DELETION_DURATION_MS = 60_000;
+
+/** The profile still exists, so a deletion request that the server can no longer be processing has failed. */
+async function discardFailedDeletionRequest(transaction: SqlConnection, ownerId: string): Promise<void> {
+  const requestTime = await storedDeletionRequestTime.readValue(transaction, ownerId);
+  if (requestTime !== null && Date.now() - requestTime > MAX_DELETION_DURATION_MS) {
+    await storedDeletionRequestTime.deleteValue(transaction, ownerId);
+  }
 }
 
 export async function syncAccount(context: DataContext, store: AppRuntime["store"]): Promise<void> {
@@ -21,9 +26,10 @@ export async function syncAccount(context: DataContext, store: AppRuntime["store
   const profile = await readBody(
     changes.length > 0 ? api.PATCH("/me", { body: mergeProfileChanges(changes) }) : api.GET("/me"),
   );
-  await writeData(["account"], async (transaction) => {
+  await writeData(["analytics"], async (transaction) => {
     for (const { changeId } of changes) await profileQueue.deleteChange(transaction, changeId);
     await storeProfileConsent(transaction, profile);
+    await discardFailedDeletionRequest(transaction, ownerId);
   });
   await updateCurrentUser({ store }, profile);
 }

@@ -10,6 +10,7 @@ import { syncOrders } from "../../orders/data/syncOrders";
 import { syncCatalog } from "../../products/data/syncCatalog";
 import { syncPrices } from "../../products/data/syncPrices";
 import { syncProjects } from "../../projects/data/syncProjects";
+import { syncPendingLogouts } from "../../session/data/pendingLogouts";
 import { syncAccount } from "../../session/data/syncAccount";
 import type { SyncTask } from "../lib/createSyncScheduler";
 
@@ -20,6 +21,7 @@ export const SYNC_TASKS: Record<SyncName, SyncTask> = {
   cart: syncCart,
   catalog: syncCatalog,
   checkout: syncCheckout,
+  logouts: syncPendingLogouts,
   notifications: syncNotifications,
   notificationSettings: syncNotificationSettings,
   orders: syncOrders,
