@@ -18,6 +18,8 @@ import { NotificationsScreen } from "../modules/notifications/screens/Notificati
 import { OrderScreen } from "../modules/orders/screens/OrderScreen";
 import { OrdersScreen } from "../modules/orders/screens/OrdersScreen";
 import { ProjectScanScreen } from "../modules/scanner/screens/ProjectScanScreen";
+import { ProjectScreen } from "../modules/projects/screens/ProjectScreen";
+import { SharedProjectScreen } from "../modules/projects/screens/SharedProjectScreen";
 import { SignInScreen } from "../modules/session/screens/SignInScreen";
 import type { RootStackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -57,6 +59,9 @@ export function RootNavigator() {
         component={OrderConfirmationScreen}
         options={{ title: t("checkout.confirmationTitle") }}
       />
+      <Stack.Screen name="Project" component={ProjectScreen} options={{ title: t("projects.project") }} />
+      <Stack.Screen name="SharedProject" component={SharedProjectScreen} options={{ title: t("projects.shared") }} />
+
       <Stack.Screen name="Orders" component={OrdersScreen} options={{ title: t("orders.title") }} />
       <Stack.Screen name="Order" component={OrderScreen} options={{ title: t("orders.order") }} />
 

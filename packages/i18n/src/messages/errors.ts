@@ -36,6 +36,10 @@ export const errors = {
     de: "Ein Projekt fasst höchstens 2.000 Positionen. Bitte legen Sie für weitere ein zweites Projekt an.",
     en: "A project holds at most 2,000 items. Please create a second project for the rest.",
   },
+  project_not_synced: {
+    de: "Das Projekt ist nicht synchronisiert. Bitte beachten Sie zuerst den Hinweis über den Positionen.",
+    en: "The project is not synced. Please deal with the notice above its items first.",
+  },
   unknown_variant: {
     de: "Ein Artikel fehlt im Katalog auf diesem Gerät. Bitte aktualisieren Sie den Katalog.",
     en: "An article is missing from the catalog on this device. Please refresh the catalog.",

@@ -1,3 +1,46 @@
 import type { Messages } from "../language";
 
-export const quote = {} satisfies Messages;
+export const quote = {
+  export: { de: "Angebot exportieren", en: "Export quote" },
+  format: { de: "Format", en: "Format" },
+  language: { de: "Sprache", en: "Language" },
+  language_de: { de: "Deutsch", en: "German" },
+  language_en: { de: "Englisch", en: "English" },
+  prices: { de: "Preise", en: "Prices" },
+  prices_project: { de: "Projektpreise", en: "Project prices" },
+  prices_list: { de: "Listenpreise", en: "List prices" },
+  pricesHint_project: { de: "Wie im Projekt angezeigt", en: "As shown in the project" },
+  pricesHint_list: { de: "Ihre Konditionen bleiben verborgen", en: "Your discounts stay hidden" },
+  sender: { de: "Briefkopf", en: "Letterhead" },
+  senderPlaceholder: { de: "Firma\nAnschrift\nTelefon und E-Mail", en: "Company\nAddress\nPhone and email" },
+  senderHint: {
+    de: "Firma, darunter Anschrift und Kontakt. Wird für das nächste Angebot gespeichert.",
+    en: "Your company, then address and contact details. Saved for the next quote.",
+  },
+  createFile: { de: "{{format}} erstellen und teilen", en: "Create and share {{format}}" },
+  noItems: {
+    de: "Ein Angebot braucht mindestens eine Position.",
+    en: "A quote needs at least one item.",
+  },
+
+  title: { de: "Angebot", en: "Quote" },
+  date: { de: "Datum", en: "Date" },
+  position: { de: "Pos.", en: "No." },
+  qrCode: { de: "QR-Code", en: "QR code" },
+  article: { de: "Artikel", en: "Article" },
+  unitPrice: { de: "Einzelpreis", en: "Unit price" },
+  lineTotal: { de: "Gesamtpreis", en: "Amount" },
+  otherItems: { de: "Weitere Positionen", en: "Other items" },
+  continued: { de: "(Fortsetzung)", en: "(continued)" },
+  subtotal: { de: "Zwischensumme", en: "Subtotal" },
+  load: { de: "Anschlussleistung {{load}}", en: "Connected load {{load}}" },
+  totalLoad: { de: "Anschlussleistung gesamt: {{load}}", en: "Total connected load: {{load}}" },
+  net: { de: "Summe netto", en: "Net total" },
+  gross: { de: "Gesamtbetrag", en: "Total incl. VAT" },
+  netPriceNote: { de: "Alle Positionspreise verstehen sich zuzüglich MwSt.", en: "All item prices exclude VAT." },
+  qrCodeHint: {
+    de: "Der QR-Code führt zu den technischen Daten des Artikels.",
+    en: "The QR code leads to the article's technical data.",
+  },
+  page: { de: "Seite {{number}} von {{total}}", en: "Page {{number}} of {{total}}" },
+} satisfies Messages;

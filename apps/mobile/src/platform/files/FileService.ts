@@ -11,7 +11,7 @@ export interface FileService {
   downloadFile(url: string, location: FileLocation): Promise<void>;
   /** Writes text as UTF-8. */
   writeTextFile(location: FileLocation, text: string): Promise<void>;
-  /** Renders html as an A4 PDF. */
+  /** Renders html as an A4 PDF without margins. It may use the fonts "IBM Plex Sans" and "IBM Plex Mono". */
   writePdfFile(location: FileLocation, html: string): Promise<void>;
   /** Opens the file in the system viewer. */
   viewFile(location: FileLocation, title: string): Promise<void>;

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
+import { embedFonts } from "./embedFonts";
 import type { FileLocation, FileService } from "./FileService";
 
 const A4_POINTS = { width: 595, height: 842 };
@@ -26,7 +27,8 @@ export const expoFileService: FileService = {
     await getFile(location).write(text);
   },
   async writePdfFile(location, html) {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+    // Without textZoom, Android applies the system font size, which would change the page breaks.
+    const { uri } = await printToFileAsync({ html: await embedFonts(html), ...A4_POINTS, textZoom: 100 });
     await new File(uri).move(getFile(location), { overwrite: true });
   },
   async viewFile(location, title) {

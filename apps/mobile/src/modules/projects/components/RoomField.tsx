@@ -2,7 +2,7 @@ import { useTranslation } from "@luxkontor/i18n";
 import { Chip, TextField, YStack } from "@luxkontor/ui";
 import { ScrollView } from "react-native";
 
-import { listRooms } from "../lib/itemEdits";
+import { listRooms } from "../lib/projectItems";
 import { MAX_TEXT_LENGTHS, type ProjectItem } from "../lib/project";
 import { getNameKey } from "../lib/projectTexts";
 

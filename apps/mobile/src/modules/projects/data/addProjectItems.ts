@@ -1,7 +1,7 @@
 import type { ProjectTarget } from "../../../navigation/routes";
 import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
-import { mergeItems, resolveRoom } from "../lib/itemEdits";
+import { mergeItems, resolveRoom } from "../lib/projectItems";
 import type { ProjectLine } from "../lib/project";
 import { readLineVariants, requireVariant } from "./lineVariants";
 import { insertProject } from "./projectEdits";

@@ -1,5 +1,5 @@
 import type { Project, ProjectContent, ProjectCopy } from "./project";
-import { diffContent } from "./projectChanges";
+import { diffContent, type ValueChange } from "./projectChanges";
 
 function hasContent(copy: ProjectCopy, content: ProjectContent | null): boolean {
   return !copy.isDeleted && content !== null && diffContent(copy.content, content).length === 0;
@@ -25,4 +25,19 @@ export function reconcileProject(project: Project, serverCopy: ProjectCopy): Pro
   if (areEqual || hasContent(serverCopy, project.baseContent)) return rebaseProject(project, serverCopy);
   if (hasContent(project, project.baseContent)) return rebaseProject(serverCopy, serverCopy);
   return { ...project, syncState: "conflict", serverCopy };
+}
+
+export type ConflictKind = "edited" | "deletedLocally" | "deletedOnServer";
+
+export function getConflictKind(project: Project): ConflictKind {
+  if (project.isDeleted) return "deletedLocally";
+  return project.serverCopy?.isDeleted ? "deletedOnServer" : "edited";
+}
+
+/** Compares the local copy with the server's. When one is deleted, it lists the edits that deleting would discard. */
+export function listConflictDifferences({ content, isDeleted, baseContent, serverCopy }: Project): ValueChange[] {
+  if (!serverCopy) return [];
+  const commonContent = baseContent ?? content;
+  if (serverCopy.isDeleted) return diffContent(commonContent, content);
+  return diffContent(isDeleted ? commonContent : content, serverCopy.content);
 }

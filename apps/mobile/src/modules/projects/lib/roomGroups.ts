@@ -28,3 +28,7 @@ export function groupByRoom<Item extends { room: string | null; quantity: number
 export function formatLoad(loadWatts: number, { formatNumber }: Translator): string {
   return `${formatNumber(loadWatts)}\u00a0W`;
 }
+
+export function sumLoadWatts(rooms: RoomGroup<unknown>[]): number {
+  return rooms.reduce((sum, room) => sum + room.loadWatts, 0);
+}

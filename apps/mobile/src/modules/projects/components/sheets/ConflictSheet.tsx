@@ -1,0 +1,105 @@
+import { type MessageKey, useTranslation } from "@luxkontor/i18n";
+import { Button, ListCard, Sheet, Text, XStack, YStack } from "@luxkontor/ui";
+import { useEffect, useState } from "react";
+
+import { useDataMutation } from "../../../../runtime/useDataMutation";
+import { usePricedVariants } from "../../../products/hooks/usePricedVariants";
+import { type ConflictResolution, resolveConflict } from "../../data/resolveConflict";
+import { describeChangedItem, formatChangedValues, getChangeLabel, listVariantIds } from "../../lib/changeTexts";
+import type { Project } from "../../lib/project";
+import type { ValueChange } from "../../lib/projectChanges";
+import { type ConflictKind, getConflictKind, listConflictDifferences } from "../../lib/reconcileProject";
+
+const PAGE_SIZE = 20;
+
+interface Choice {
+  resolution: ConflictResolution;
+  label: MessageKey;
+  variant: "primary" | "secondary" | "danger";
+}
+
+/** The primary choice is the one that loses nothing. */
+const CHOICES: Record<ConflictKind, Choice[]> = {
+  edited: [
+    { resolution: "both", label: "projects.keepBoth", variant: "primary" },
+    { resolution: "local", label: "projects.keepLocal", variant: "secondary" },
+    { resolution: "server", label: "projects.keepServer", variant: "secondary" },
+  ],
+  deletedLocally: [
+    { resolution: "server", label: "projects.keepProject", variant: "primary" },
+    { resolution: "local", label: "projects.delete", variant: "danger" },
+  ],
+  deletedOnServer: [
+    { resolution: "local", label: "projects.keepProject", variant: "primary" },
+    { resolution: "server", label: "projects.delete", variant: "danger" },
+  ],
+};
+
+function DifferenceTable({ differences, headings }: { differences: ValueChange[]; headings: MessageKey[] }) {
+  const translator = useTranslation();
+  const { t } = translator;
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { data: variants } = usePricedVariants(listVariantIds(differences));
+  if (!variants) return null;
+  return (
+    <YStack>
+      <ListCard>
+        {differences.slice(0, limit).map((change, index) => (
+          <YStack key={index} gap={8} padding={14}>
+            <YStack>
+              <Text variant="strong">{getChangeLabel(change, translator)}</Text>
+              {"itemId" in change && <Text variant="caption">{describeChangedItem(change, variants, translator)}</Text>}
+            </YStack>
+            <XStack alignItems="stretch" gap={8}>
+              {headings.map((heading, columnIndex) => (
+                <YStack key={heading} flex={1} padding={10} borderRadius="control" backgroundColor="background">
+                  <Text variant="caption">{t(heading)}</Text>
+                  <Text>{formatChangedValues(change, variants, translator)[columnIndex]}</Text>
+                </YStack>
+              ))}
+            </XStack>
+          </YStack>
+        ))}
+      </ListCard>
+      {differences.length > limit && (
+        <Button
+          variant="link"
+          label={t("projects.moreDifferences", { count: differences.length - limit })}
+          onPress={() => setLimit(limit + PAGE_SIZE)}
+        />
+      )}
+    </YStack>
+  );
+}
+
+export function ConflictSheet({ project, onClose }: { project: Project; onClose: () => void }) {
+  const { t } = useTranslation();
+  const resolving = useDataMutation(resolveConflict);
+  const kind = getConflictKind(project);
+  const isResolved = project.syncState !== "conflict";
+
+  useEffect(() => {
+    if (isResolved) onClose();
+  }, [isResolved, onClose]);
+
+  const buttons = CHOICES[kind].map(({ resolution, label, variant }) => (
+    <Button
+      key={resolution}
+      variant={variant}
+      label={t(label)}
+      disabled={resolving.isPending}
+      onPress={() => resolving.mutate({ projectId: project.id, resolution })}
+    />
+  ));
+  return (
+    <Sheet title={t("projects.resolveConflict")} onClose={onClose} footer={buttons}>
+      <Text color="text-muted">{t(`projects.conflict_${kind}`)}</Text>
+      <DifferenceTable
+        differences={listConflictDifferences(project)}
+        headings={
+          kind === "edited" ? ["projects.localCopy", "projects.serverCopy"] : ["projects.before", "projects.after"]
+        }
+      />
+    </Sheet>
+  );
+}
