@@ -48,14 +48,9 @@ export class CodeTracker {
   /** Returns the text of the known code that the reads at time select. A code in view is returned once. */
   takeHit(time: number, viewfinderCenter: Point | null): string | null {
     const knownCodes = this.getKnownCodes();
-    const hit = knownCodes.find((code) => {
-      if (code.isReported || code.lastReadTime !== time) return false;
-      const startTime = Math.max(code.firstReadTime, time - POSITION_LIFETIME_MS);
-      const nearestCode = knownCodes
-        .filter((other) => other.lastReadTime >= startTime)
-        .reduce((nearest, other) => (isNearer(other.center, nearest.center, viewfinderCenter) ? other : nearest));
-      return nearestCode === code;
-    });
+    const hit = knownCodes.find(
+      (code) => !code.isReported && code.lastReadTime === time && this.isNearestCode(code, viewfinderCenter),
+    );
     if (!hit) return null;
 
     // One label often carries several codes of the same article.
@@ -95,6 +90,17 @@ export class CodeTracker {
 
   private removeExpiredCodes(time: number): void {
     this.codes = this.codes.filter((code) => time - code.lastReadTime < OUT_OF_VIEW_MS);
+  }
+
+  /** Compares code with the known codes that were read beside it. Without bounds, the first confirmed one wins. */
+  private isNearestCode(code: TrackedCode, viewfinderCenter: Point | null): boolean {
+    const startTime = Math.max(code.firstReadTime, code.lastReadTime - POSITION_LIFETIME_MS);
+    // Android reports one code per frame, so a nearer code may still lack its second read.
+    const unconfirmedCodes = this.codes.filter((other) => other.targetId !== null && !isConfirmed(other));
+    const nearestCode = [...this.getKnownCodes(), ...unconfirmedCodes]
+      .filter((other) => other.lastReadTime >= startTime)
+      .reduce((nearest, other) => (isNearer(other.center, nearest.center, viewfinderCenter) ? other : nearest));
+    return nearestCode === code;
   }
 
   private getKnownCodes(): TrackedCode[] {

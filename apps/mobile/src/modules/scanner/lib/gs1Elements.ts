@@ -1,6 +1,9 @@
-/** U+001D, and the substitutes that keyboard scanners type for it. */
+/** U+001D, the substitutes that keyboard scanners type for it, and the start of a composite component. */
 // eslint-disable-next-line no-control-regex -- GS1 separates elements with a control character.
-const SEPARATOR_PATTERN = /[\u001d\u241d^]|<GS>|\{GS\}/i;
+const SEPARATOR_PATTERN = /\|\]e0|[\u001d\u241d^~|]|[<{[](?:GS|FNC1)[>}\]]/i;
+
+/** An AI in round or square brackets, and its value up to the next AI. */
+const BRACKETED_ELEMENT_PATTERN = /[([](\d{2,4})[)\]](.*?)(?=[([]\d{2,4}[)\]]|$)/g;
 
 /** Elements of predefined length need no separator. Each length includes the application identifier (AI). */
 const PREDEFINED_LENGTHS: [aiPattern: RegExp, length: number][] = [
@@ -27,16 +30,25 @@ function splitSegment(segment: string): string[] {
   return elements;
 }
 
+export function startsWithBracketedAi(text: string): boolean {
+  return /^[([]\d{2,4}[)\]]/.test(text);
+}
+
 /** Splits a bracketed or raw GS1 element string. Each element is returned as its AI followed by its value. */
 export function splitGs1Elements(text: string): string[] {
   const segments = text.replace(/\s/g, "").split(SEPARATOR_PATTERN).filter(Boolean);
   const joinedText = segments.join("");
-  if (/^\(\d{2,4}\)/.test(joinedText)) {
-    return joinedText.split(/(?=\(\d{2,4}\))/).map((element) => element.replace(/^\((\d+)\)/, "$1"));
+  if (startsWithBracketedAi(joinedText)) {
+    return [...joinedText.matchAll(BRACKETED_ELEMENT_PATTERN)].map(([, ai, value]) => `${ai}${value}`);
   }
   return /^\d{2}/.test(joinedText) ? segments.flatMap(splitSegment) : [];
 }
 
 export function findGs1Value(elements: string[], ai: string): string | undefined {
   return elements.find((element) => element.startsWith(ai))?.slice(ai.length);
+}
+
+/** AI 01 and AI 02 have exactly 14 digits. A truncated value can have a valid check digit by chance. */
+export function findGs1Gtin(elements: string[], ai: "01" | "02"): string | undefined {
+  return /^\d{14}$/.exec(findGs1Value(elements, ai) ?? "")?.[0];
 }

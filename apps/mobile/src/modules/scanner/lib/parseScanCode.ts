@@ -1,12 +1,11 @@
 import type { VariantCode } from "../../products/lib/variantCodes";
-import { findGs1Value, splitGs1Elements } from "./gs1Elements";
+import { findGs1Gtin, findGs1Value, splitGs1Elements, startsWithBracketedAi } from "./gs1Elements";
 import { parseGtin } from "./gtin";
 import { restoreUsLayout } from "./keyboardLayout";
 import { extractContent, extractMainSymbol, hasControlCharacters } from "./scanText";
 import { findDigitalLinkGtin, findEprelId, findLinkedArticleNo, type ScanUrl, splitUrl } from "./scanUrls";
 
 const MAX_ARTICLE_NO_LENGTH = 64;
-const GS1_GTIN_LENGTH = 14;
 
 export type ScanCandidate = VariantCode;
 
@@ -30,10 +29,9 @@ function parseUrl(url: ScanUrl): ScanCandidate[] {
 /** Reads the GTIN (AI 01) and the manufacturer's article number (AI 240). */
 function parseElementString(content: string): ScanCandidate[] {
   const elements = splitGs1Elements(content);
-  // Any number can start with 01 or 240, so text without brackets counts only with a complete AI 01.
-  const isBracketed = content.startsWith("(");
-  const gtin = findGs1Value(elements, "01");
-  if (!isBracketed && gtin?.length !== GS1_GTIN_LENGTH) return [];
+  const gtin = findGs1Gtin(elements, "01");
+  // Any number can start with 240, so text without brackets counts only with a complete AI 01.
+  if (!gtin && !startsWithBracketedAi(content)) return [];
   return [...createGtinCandidates(gtin), ...createArticleNoCandidates(findGs1Value(elements, "240"))];
 }
 
@@ -58,7 +56,7 @@ export function parseScanCode(text: string): ScanCandidate[] {
 /** Reads a shipping label, which states the GTIN of the contained items (AI 02) and their count (AI 37). */
 export function parseShippingLabel(text: string): { gtin: string; count: number } | null {
   const elements = splitGs1Elements(extractContent(text));
-  const gtin = parseGtin(findGs1Value(elements, "02") ?? "");
+  const gtin = parseGtin(findGs1Gtin(elements, "02") ?? "");
   const count = Number(/^\d{1,8}$/.exec(findGs1Value(elements, "37") ?? "")?.[0]);
   return gtin && count > 0 ? { gtin, count } : null;
 }

@@ -2,8 +2,12 @@
 const WEB_URL_PATTERN = /^https?:\/\/([^/?#]+)([^?#]*)(?:\?([^#]*))?/i;
 const APP_LINK_PATTERN = /^luxkontor:\/+([^?#]*)/i;
 
-const EPREL_HOST = "eprel.ec.europa.eu";
-const EPREL_PATH_PATTERN = /^\/(?:qr|screen\/product)(?:\/[a-z]\w*)?\/0*(\d+)\/?$/i;
+const EPREL_HOST_PATTERN = /^(?:www\.)?eprel\.ec\.europa\.eu(?::\d+)?$/;
+/** The energy label's short link or the product page, and the files of the label and of the information sheet. */
+const EPREL_PATH_PATTERNS = [
+  /^\/(?:qr|screen\/product)(?:\/[a-z]\w*)?\/0*(\d+)\/?$/i,
+  /^\/(?:labels|fiches)\/\w+\/(?:label|fiche)_0*(\d+)[._]/i,
+];
 
 export interface ScanUrl {
   /** In lower case; null for an app link. */
@@ -40,7 +44,8 @@ export function findLinkedArticleNo({ path }: ScanUrl): string | undefined {
 }
 
 export function findEprelId({ host, path }: ScanUrl): string | undefined {
-  return host === EPREL_HOST ? EPREL_PATH_PATTERN.exec(path)?.[1] : undefined;
+  if (!EPREL_HOST_PATTERN.test(host ?? "")) return undefined;
+  return EPREL_PATH_PATTERNS.map((pattern) => pattern.exec(path)?.[1]).find(Boolean);
 }
 
 /** Returns the token of a project share link that belongs to the app or to the server at apiUrl. */
