@@ -60,6 +60,11 @@ export function RootNavigator() {
         options={{ title: t("checkout.confirmationTitle") }}
       />
       <Stack.Screen name="Project" component={ProjectScreen} options={{ title: t("projects.project") }} />
+      <Stack.Screen
+        name="ProjectScan"
+        component={ProjectScanScreen}
+        options={{ headerShown: false, title: t("projects.scanLabels") }}
+      />
       <Stack.Screen name="SharedProject" component={SharedProjectScreen} options={{ title: t("projects.shared") }} />
 
       <Stack.Screen name="Orders" component={OrdersScreen} options={{ title: t("orders.title") }} />
