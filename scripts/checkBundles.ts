@@ -15,6 +15,10 @@ interface ExportMetadata {
   fileMetadata: Record<Platform, { bundle: string; assets: { path: string }[] }>;
 }
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const getOutputPath = (relativePath: string): string => path.join(OUTPUT_DIRECTORY, relativePath);
 const formatSize = (byteCount: number): string => `${(byteCount / 1e6).toFixed(2)} MB`;
 
@@ -35,7 +39,7 @@ function exportBundles(): void {
 
 function checkBundle(platform: Platform): void {
   const { bundle, assets } = readJson<ExportMetadata>("metadata.json").fileMetadata[platform];
-  const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
+  const sources = readJson<IndexSourceMap>(`${bundle}.map`).sections.flatMap(({ map }) => map.sources);
   if (!sources.includes("/apps/mobile/src/App.tsx")) {
     throw new Error(`the ${platform} source map must list paths relative to the repository, got "${sources[0]}"`);
   }
