@@ -14,23 +14,28 @@ from luxkontor.cursors import decode_cursor, encode_cursor
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 CursorTime = Annotated[AwareDatetime, Field(ge=EPOCH, lt=datetime(9999, 1, 1, tzinfo=UTC))]
 
-# One statement reads categories and products from one snapshot. The column aliases are the fields of CatalogPage.
-DELTA_STATEMENT = text("""
+# The column aliases are the fields of ProductResponse.
+SELECT_PRODUCTS = """
+    SELECT id, article_no AS "articleNo", ean, category_id AS "categoryId",
+           name_de AS "nameDe", name_en AS "nameEn",
+           description_de AS "descriptionDe", description_en AS "descriptionEn", specs,
+           image_urls AS "imageUrls", thumbnail_url AS "thumbnailUrl", datasheet_url AS "datasheetUrl",
+           CAST(list_price AS text) AS "listPrice", active, updated_at AS "updatedAt",
+           (
+               SELECT coalesce(json_agg(variant), '[]') FROM (
+                   SELECT id, product_id AS "productId", article_no AS "articleNo", ean, attributes, packagings,
+                          CAST(price_delta AS text) AS "priceDelta", successor_article_no AS "successorArticleNo",
+                          energy_class AS "energyClass", eprel_id AS "eprelId", active
+                   FROM variants WHERE product_id = products.id ORDER BY sort, article_no
+               ) variant
+           ) AS variants
+    FROM products
+"""
+
+# One statement reads categories and products from one snapshot.
+DELTA_STATEMENT = text(f"""
     WITH page AS (
-        SELECT id, article_no AS "articleNo", ean, category_id AS "categoryId",
-               name_de AS "nameDe", name_en AS "nameEn",
-               description_de AS "descriptionDe", description_en AS "descriptionEn", specs,
-               image_urls AS "imageUrls", thumbnail_url AS "thumbnailUrl", datasheet_url AS "datasheetUrl",
-               CAST(list_price AS text) AS "listPrice", active, updated_at AS "updatedAt",
-               (
-                   SELECT coalesce(json_agg(variant), '[]') FROM (
-                       SELECT id, product_id AS "productId", article_no AS "articleNo", ean, attributes, packagings,
-                              CAST(price_delta AS text) AS "priceDelta", successor_article_no AS "successorArticleNo",
-                              energy_class AS "energyClass", eprel_id AS "eprelId", active
-                       FROM variants WHERE product_id = products.id ORDER BY sort, article_no
-                   ) variant
-               ) AS variants
-        FROM products
+        {SELECT_PRODUCTS}
         WHERE (updated_at, id) > (:updated_at, :id)
         ORDER BY updated_at, id
         LIMIT :page_size

@@ -48,7 +48,7 @@ function advanceSyncState(state: CatalogSyncState, page: Schemas["CatalogPage"])
   return { ...state, cursor, remainingCount, downloadedCount: (state.downloadedCount ?? 0) + page.products.length };
 }
 
-function fetchCatalogPage({ api }: DataContext, since: string | undefined): Promise<Schemas["CatalogPage"]> {
+export function fetchCatalogPage({ api }: DataContext, since: string | undefined): Promise<Schemas["CatalogPage"]> {
   return readBody(api.GET("/catalog", { params: { query: { since, limit: CATALOG_PAGE_SIZE } } }));
 }
 
