@@ -21,11 +21,14 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
+  /** Halves the horizontal padding, for a row of several controls. */
+  isCompact?: boolean;
   style?: ViewStyle;
   "aria-label"?: string;
 }
 
-export function Button({ label, onPress, variant = "primary", icon, disabled, isLoading, ...props }: ButtonProps) {
+export function Button(buttonProps: ButtonProps) {
+  const { label, onPress, variant = "primary", icon, disabled, isLoading, isCompact, ...props } = buttonProps;
   const { background, color, padding } = VARIANTS[variant];
   const colors = useColors();
   return (
@@ -36,7 +39,7 @@ export function Button({ label, onPress, variant = "primary", icon, disabled, is
         gap={8}
         minWidth="touch"
         minHeight="touch"
-        paddingHorizontal={padding}
+        paddingHorizontal={isCompact ? padding / 2 : padding}
         paddingVertical={2}
         borderRadius="control"
         backgroundColor={background}

@@ -65,7 +65,12 @@ function ProjectAndCartButtons({ line }: { line: CartLine }) {
         label={t("projects.addToProject")}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Button label={t("catalog.addToCart")} onPress={() => addToCart.mutate([line])} style={PRIMARY_BUTTON_STYLE} />
+      <Button
+        isCompact
+        label={t("catalog.addToCart")}
+        onPress={() => addToCart.mutate([line])}
+        style={PRIMARY_BUTTON_STYLE}
+      />
       {isSheetOpen && <AddToProjectSheet lines={[line]} onAdded={closeSheet} onClose={closeSheet} />}
     </>
   );
