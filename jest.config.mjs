@@ -30,7 +30,13 @@ export default {
   workerIdleMemoryLimit: "1500MB",
   projects: [
     // A .test.ts file renders nothing and does not depend on the platform.
-    { displayName: "logic", roots, testMatch: ["**/*.test.ts"], transform: { "\\.tsx?$": babelTransform } },
+    {
+      displayName: "logic",
+      roots,
+      testMatch: ["**/*.test.ts"],
+      transform: { "\\.[jt]sx?$": babelTransform },
+      transformIgnorePatterns: ["/node_modules/(?!fast-check)"],
+    },
     createPlatformProject("ios"),
     createPlatformProject("android"),
   ],

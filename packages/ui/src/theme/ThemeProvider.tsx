@@ -16,7 +16,11 @@ export function ThemeProvider({ children }: PropsWithChildren) {
 
 /** Applies the dark theme regardless of the system setting, for example over the camera image. */
 export function DarkTheme({ children }: PropsWithChildren) {
-  return <Theme name="dark">{children}</Theme>;
+  return (
+    <Theme name="dark" forceClassName>
+      {children}
+    </Theme>
+  );
 }
 
 export function useIsDarkTheme(): boolean {
