@@ -8,8 +8,8 @@ export interface TokenStore {
   /** Resolves with null when no tokens are stored, and rejects when the storage cannot be read. */
   readTokens(): Promise<TokenPair | null>;
   writeTokens(tokens: TokenPair): Promise<void>;
-  /** Called when the user has to sign in again. */
-  onSessionExpired(): Promise<void>;
+  /** Called with the invalid_refresh_token error that has ended the session. */
+  onSessionExpired(error: ApiError): Promise<void>;
 }
 
 /** Adds the bearer token. A 401 causes one refresh, shared by concurrent requests, and one retry. */
@@ -55,7 +55,7 @@ export function createAuthenticatedTransport(sendRequest: Transport, baseUrl: st
     try {
       return await sendWithRefresh(request);
     } catch (error) {
-      if (isApiError(error) && error.code === "invalid_refresh_token") await store.onSessionExpired();
+      if (isApiError(error) && error.code === "invalid_refresh_token") await store.onSessionExpired(error);
       throw error;
     }
   };

@@ -63,6 +63,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "deleted_account_tokens",
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("refresh_token_hash", name=op.f("pk_deleted_account_tokens")),
+    )
+    op.create_table(
         "import_runs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import select, text
 
+from luxkontor.accounts.cleanup import delete_expired_account_data
 from luxkontor.orders.models import Order
 from luxkontor.privacy.deletion import delete_user_data
 from luxkontor.tables import load_metadata
@@ -21,6 +22,10 @@ async def find_tables_containing(session_factory, value):
             for row in await session.execute(select(table))
             if value in str(tuple(row))
         }
+
+
+async def refresh_tokens(client):
+    return await client.post("/auth/refresh", json={"refreshToken": client.tokens.refresh_token})
 
 
 async def wait_until_blocking(session):
@@ -55,6 +60,32 @@ async def test_deletion_signs_out_every_device(customer_client, create_client, c
     await customer_client.delete("/me")
 
     assert (await tablet_client.get("/me")).status_code == 401
+
+
+async def test_refresh_reports_the_deletion(customer_client):
+    await customer_client.delete("/me")
+
+    response = await refresh_tokens(customer_client)
+
+    assert response.json()["error"]["details"] == {"isAccountDeleted": True}
+
+
+async def test_refresh_reports_the_deletion_after_a_lost_refresh_response(customer_client):
+    await refresh_tokens(customer_client)
+    await customer_client.delete("/me")
+
+    response = await refresh_tokens(customer_client)
+
+    assert response.json()["error"]["details"] == {"isAccountDeleted": True}
+
+
+async def test_token_hashes_are_removed_90_days_after_the_deletion(customer_client, session_factory, advance_time):
+    await customer_client.delete("/me")
+    advance_time(days=90)
+
+    await delete_expired_account_data(session_factory)
+
+    assert (await refresh_tokens(customer_client)).json()["error"]["details"] == {"isAccountDeleted": False}
 
 
 async def test_order_stays_without_label_and_idempotency_data(customer_client, customer, factory, session_factory):

@@ -3,7 +3,14 @@ from datetime import timedelta
 from sqlalchemy import delete, exists
 
 from luxkontor.accounts.login_sessions import end_login_sessions
-from luxkontor.accounts.models import AccountLink, AuthorizationCode, LoginSession, RateLimitCounter, User
+from luxkontor.accounts.models import (
+    AccountLink,
+    AuthorizationCode,
+    DeletedAccountToken,
+    LoginSession,
+    RateLimitCounter,
+    User,
+)
 from luxkontor.database import SessionFactory, get_current_time
 
 UNVERIFIED_ACCOUNT_LIFETIME = timedelta(days=7)
@@ -17,6 +24,7 @@ async def delete_expired_account_data(session_factory: SessionFactory) -> None:
     statements = [
         delete(AuthorizationCode).where(AuthorizationCode.expires_at <= current_time),
         delete(AccountLink).where(AccountLink.expires_at <= current_time),
+        delete(DeletedAccountToken).where(DeletedAccountToken.expires_at <= current_time),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at <= current_time),
         delete(User).where(
             User.email_verified_at.is_(None),

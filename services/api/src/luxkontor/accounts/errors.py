@@ -9,6 +9,11 @@ class InvalidRefreshTokenError(ApiError):
     status_code = 401
     code = "invalid_refresh_token"
 
+    def __init__(self, *, is_account_deleted: bool) -> None:
+        super().__init__(
+            "refreshToken is unknown, superseded or expired", details={"isAccountDeleted": is_account_deleted}
+        )
+
 
 class ApprovalRequiredError(ApiError):
     status_code = 403

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from luxkontor.accounts.errors import InvalidRefreshTokenError
-from luxkontor.accounts.models import LoginSession, User
+from luxkontor.accounts.models import DeletedAccountToken, LoginSession, User
 from luxkontor.accounts.schemas import TokenPair
 from luxkontor.database import get_current_time
 from luxkontor.errors import UnauthorizedError
@@ -63,7 +63,8 @@ async def refresh_login_session(session: AsyncSession, secret_key: SecretStr, re
         .with_for_update()
     )
     if login_session is None:
-        raise InvalidRefreshTokenError("refreshToken is unknown, superseded or expired")
+        deleted_account_token = await session.get(DeletedAccountToken, hash_token(refresh_token))
+        raise InvalidRefreshTokenError(is_account_deleted=deleted_account_token is not None)
 
     successor = derive_token(secret_key, purpose="refresh", value=refresh_token)
     login_session.previous_refresh_token_hash = hash_token(refresh_token)
@@ -82,6 +83,18 @@ async def end_login_sessions(session: AsyncSession, condition: ColumnElement[boo
     login_session_ids = await session.scalars(delete(LoginSession).where(condition).returning(LoginSession.id))
     event = ChangeEvent(type="account_changed")
     await publish_events(session, [(login_session_id, event) for login_session_id in login_session_ids])
+
+
+async def end_deleted_user_sessions(session: AsyncSession, user_id: UUID) -> None:
+    """End the login sessions of user_id so that their next refresh reports the deletion of the account."""
+    condition = LoginSession.user_id == user_id
+    login_sessions = await session.scalars(select(LoginSession).where(condition).with_for_update())
+    expires_at = get_current_time() + LOGIN_SESSION_LIFETIME
+    for login_session in login_sessions:
+        for token_hash in (login_session.refresh_token_hash, login_session.previous_refresh_token_hash):
+            if token_hash is not None:
+                session.add(DeletedAccountToken(refresh_token_hash=token_hash, expires_at=expires_at))
+    await end_login_sessions(session, condition)
 
 
 async def get_login(session: AsyncSession, login_session_id: UUID) -> Login:

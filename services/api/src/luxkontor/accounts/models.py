@@ -81,6 +81,15 @@ class LoginSession(Base):
     expires_at: Mapped[datetime]
 
 
+class DeletedAccountToken(Base):
+    """A refresh token of a deleted account. It lets the device that holds it tell the deletion from an expiry."""
+
+    __tablename__ = "deleted_account_tokens"
+
+    refresh_token_hash: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
 class AuthorizationCode(Base):
     """The single-use code with which the sign-in page redirects to the app."""
 

@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from luxkontor.accounts.login_sessions import end_login_sessions
-from luxkontor.accounts.models import LoginSession, User
+from luxkontor.accounts.login_sessions import end_deleted_user_sessions
+from luxkontor.accounts.models import User
 from luxkontor.orders.models import Order
 from luxkontor.orders.service import lock_order_feed, lock_user_checkout
 from luxkontor.orders.state_machine import update_order_status
@@ -33,7 +33,7 @@ async def delete_user_data(session: AsyncSession, user_id: UUID) -> None:
     await session.execute(LOCK_STOCK_STATEMENT, {"article_nos": article_nos})
     # A cart change references the user row before it locks the cart, so the cancellations must lock the cart later.
     await session.execute(select(User.id).where(User.id == user_id).with_for_update())
-    await end_login_sessions(session, LoginSession.user_id == user_id)
+    await end_deleted_user_sessions(session, user_id)
 
     for order in unpaid_orders:
         await update_order_status(session, order_id=order.id, status=OrderStatus.CANCELLED)

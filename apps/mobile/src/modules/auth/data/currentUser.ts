@@ -1,4 +1,4 @@
-import type { TokenStore } from "@luxkontor/api-client";
+import type { ApiError, TokenStore } from "@luxkontor/api-client";
 
 import { deleteOwnerRows, DEVICE_OWNER_ID } from "../../../database/owners";
 import { defineStoredValue } from "../../../database/storedValue";
@@ -6,17 +6,21 @@ import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import { type AppRuntime, getCurrentContext, type SessionEndReason } from "../../../runtime/AppRuntime";
 import type { User } from "../../../runtime/DataContext";
 import { createDataContext } from "./createDataContext";
-import { storedDeletionRequestTime } from "./deletionRequest";
 import { deleteTokens, readTokens, writeTokens } from "./tokens";
 
 const storedUser = defineStoredValue<User | null>("auth.user");
+
+function getSessionEndReason(error: ApiError): SessionEndReason {
+  const details = error.details as { isAccountDeleted: boolean } | undefined;
+  return details?.isAccountDeleted ? "deleted" : "expired";
+}
 
 function createTokenStore(runtime: AppRuntime, userId: string): TokenStore {
   const { secureStorage } = runtime.services;
   return {
     readTokens: () => readTokens(secureStorage, userId),
     writeTokens: (tokens) => writeTokens(secureStorage, userId, tokens),
-    onSessionExpired: () => handleRevokedSession(runtime, userId),
+    onSessionExpired: (error) => handleRevokedSession(runtime, userId, getSessionEndReason(error)),
   };
 }
 
@@ -61,11 +65,9 @@ export async function endUserSession(runtime: AppRuntime, reason: SessionEndReas
 }
 
 /** Ends the session of userId after the server has ended it. Of several concurrent calls, only the first acts. */
-export function handleRevokedSession(runtime: AppRuntime, userId: string): Promise<void> {
+export function handleRevokedSession(runtime: AppRuntime, userId: string, reason: SessionEndReason): Promise<void> {
   return runtime.sessionMutex.runExclusive(async () => {
-    if (getCurrentContext(runtime).ownerId !== userId) return;
-    const isDeletionRequested = (await storedDeletionRequestTime.readValue(runtime.database, userId)) !== null;
-    await endUserSession(runtime, isDeletionRequested ? "deleted" : "expired");
+    if (getCurrentContext(runtime).ownerId === userId) await endUserSession(runtime, reason);
   });
 }
 

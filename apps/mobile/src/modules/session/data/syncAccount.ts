@@ -1,22 +1,10 @@
 import { readBody } from "@luxkontor/api-client";
 
-import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import type { AppRuntime } from "../../../runtime/AppRuntime";
 import type { DataContext } from "../../../runtime/DataContext";
 import { storeProfileConsent } from "../../analytics/data/consent";
 import { updateCurrentUser } from "../../auth/data/currentUser";
-import { storedDeletionRequestTime } from "../../auth/data/deletionRequest";
 import { mergeProfileChanges, profileQueue } from "../../settings/data/profileChanges";
-
-const MAX_DELETION_DURATION_MS = 60_000;
-
-/** The profile still exists, so a deletion request that the server can no longer be processing has failed. */
-async function discardFailedDeletionRequest(transaction: SqlConnection, ownerId: string): Promise<void> {
-  const requestTime = await storedDeletionRequestTime.readValue(transaction, ownerId);
-  if (requestTime !== null && Date.now() - requestTime > MAX_DELETION_DURATION_MS) {
-    await storedDeletionRequestTime.deleteValue(transaction, ownerId);
-  }
-}
 
 export async function syncAccount(context: DataContext, store: AppRuntime["store"]): Promise<void> {
   const { api, database, ownerId, user, writeData } = context;
@@ -29,7 +17,6 @@ export async function syncAccount(context: DataContext, store: AppRuntime["store
   await writeData(["analytics"], async (transaction) => {
     for (const { changeId } of changes) await profileQueue.deleteChange(transaction, changeId);
     await storeProfileConsent(transaction, profile);
-    await discardFailedDeletionRequest(transaction, ownerId);
   });
   await updateCurrentUser({ store }, profile);
 }
