@@ -1,6 +1,7 @@
 import { readBody } from "@luxkontor/api-client";
 
 import { deleteOwnerRows, GUEST_OWNER_ID } from "../../../database/owners";
+import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import { type AppRuntime, getCurrentContext } from "../../../runtime/AppRuntime";
 import { invalidateTopics } from "../../../runtime/queryClient";
 import { switchUser } from "../../auth/data/currentUser";
@@ -10,6 +11,12 @@ import { storeServerCart } from "../../cart/data/syncCart";
 import { mergeGuestProjects } from "../../projects/data/mergeGuestProjects";
 import { mergeGuestScans } from "../../scanner/data/mergeGuestScans";
 import { mergeDeviceSettings } from "./mergeDeviceSettings";
+
+/** Moves the guest's drafts, such as the quick order text. A key that userId has, such as the consent, is kept. */
+function mergeGuestStoredValues(transaction: SqlConnection, userId: string): Promise<void> {
+  const sql = "UPDATE OR IGNORE stored_values SET owner_id = ? WHERE owner_id = ?";
+  return transaction.runStatement(sql, [userId, GUEST_OWNER_ID]);
+}
 
 /** Makes the user of tokens the current owner and moves the guest's data into the account, in one transaction. */
 export async function startUserSession(runtime: AppRuntime, tokens: TokenPair): Promise<void> {
@@ -28,6 +35,7 @@ export async function startUserSession(runtime: AppRuntime, tokens: TokenPair): 
     await mergeGuestCart(transaction, userContext);
     await mergeGuestProjects(transaction, userContext);
     await mergeGuestScans(transaction, user.id);
+    await mergeGuestStoredValues(transaction, user.id);
     await deleteOwnerRows(transaction, GUEST_OWNER_ID);
   });
   await invalidateTopics(runtime.queryClient, ["settings"]);
