@@ -7,8 +7,8 @@ export const account = {
   language_en: { de: "English", en: "English" },
   analytics: { de: "Nutzungsanalyse", en: "Usage analytics" },
   analyticsDescription: {
-    de: "Zeigt uns, welche Funktionen und Produkte Sie aufrufen. Jederzeit widerrufbar.",
-    en: "Shows us which features and products you open. You can opt out at any time.",
+    de: "Erfasst aufgerufene Funktionen und Produkte. Jederzeit widerrufbar.",
+    en: "Records the features and products you open. Opt out at any time.",
   },
   guestTitle: { de: "Anmelden oder registrieren", en: "Sign in or register" },
   guestDescription: { de: "Sie nutzen Luxkontor als Gast.", en: "You are using Luxkontor as a guest." },
@@ -47,8 +47,8 @@ export const account = {
   privacy: { de: "Datenschutz", en: "Privacy" },
   exportData: { de: "Daten exportieren", en: "Export data" },
   exportDescription: {
-    de: "Alles, was wir über Sie speichern, als JSON-Datei",
-    en: "Everything we store about you, as a JSON file",
+    de: "Alle Ihre Daten als JSON-Datei",
+    en: "All your data as a JSON file",
   },
   exportPending: { de: "Die Datei wird erstellt …", en: "Creating the file…" },
   deleteAccount: { de: "Konto löschen", en: "Delete account" },
@@ -69,8 +69,8 @@ export const account = {
   signOut: { de: "Abmelden", en: "Sign out" },
   signOutTitle: { de: "Abmelden?", en: "Sign out?" },
   signOutMessage: {
-    de: "Ihre Projekte, Preise und Bestellungen werden von diesem Gerät entfernt. Ihr Konto bleibt bestehen.",
-    en: "Your projects, prices and orders are removed from this device. Your account is kept.",
+    de: "Ihre Daten werden von diesem Gerät entfernt. Projekte, Warenkorb und Bestellungen bleiben in Ihrem Konto, gesammelte Scans nicht.",
+    en: "Your data is removed from this device. Projects, cart and orders stay in your account; collected scans do not.",
   },
   signOutNow: { de: "Jetzt abmelden", en: "Sign out now" },
   signOutAnyway: { de: "Trotzdem abmelden", en: "Sign out anyway" },

@@ -39,7 +39,7 @@ export function AccountMenu({ user, selectedName, onSelect }: AccountMenuProps) 
         contentContainerStyle={{ gap: 12, paddingTop: 8 }}
         refreshControl={<RefreshControl {...refreshProps} />}
       >
-        <ProfileCard user={user} onPress={() => onSelect("Profile")} />
+        <ProfileCard user={user} onSignIn={() => onSelect("Profile")} />
         {user && <ApprovalNotice user={user} />}
         {user && (
           <ListCard>

@@ -11,35 +11,34 @@ function getInitials(displayName: string): string {
 }
 
 /** Shows who is signed in. For a guest, it invites to sign in. */
-export function ProfileCard({ user, onPress }: { user: User | null; onPress: () => void }) {
+export function ProfileCard({ user, onSignIn }: { user: User | null; onSignIn: () => void }) {
   const { t } = useTranslation();
-  return (
-    <Touchable onPress={() => onPress()}>
-      <DarkTheme>
-        <XStack gap={14} padding={16} borderRadius="card" backgroundColor="surface">
-          <YStack
-            width={52}
-            height={52}
-            alignItems="center"
-            justifyContent="center"
-            borderRadius="pill"
-            backgroundColor="accent"
-          >
-            {user ? (
-              <Text variant="heading" color="on-accent" allowFontScaling={false} aria-hidden>
-                {getInitials(user.displayName)}
-              </Text>
-            ) : (
-              <Icon icon={UserRound} color="on-accent" size={26} />
-            )}
-          </YStack>
-          <YStack flex={1} gap={2}>
-            <Text variant="heading">{user?.displayName ?? t("account.guestTitle")}</Text>
-            <Text variant="caption">{user?.email ?? t("account.guestDescription")}</Text>
-          </YStack>
-          <Icon icon={ChevronRight} size={20} />
-        </XStack>
-      </DarkTheme>
-    </Touchable>
+  const card = (
+    <DarkTheme>
+      <XStack gap={14} padding={16} borderRadius="card" backgroundColor="surface">
+        <YStack
+          width={52}
+          height={52}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="pill"
+          backgroundColor="accent"
+        >
+          {user ? (
+            <Text variant="heading" color="on-accent" allowFontScaling={false} aria-hidden>
+              {getInitials(user.displayName)}
+            </Text>
+          ) : (
+            <Icon icon={UserRound} color="on-accent" size={26} />
+          )}
+        </YStack>
+        <YStack flex={1} gap={2}>
+          <Text variant="heading">{user?.displayName ?? t("account.guestTitle")}</Text>
+          <Text variant="caption">{user?.email ?? t("account.guestDescription")}</Text>
+        </YStack>
+        {!user && <Icon icon={ChevronRight} size={20} />}
+      </XStack>
+    </DarkTheme>
   );
+  return user ? card : <Touchable onPress={() => onSignIn()}>{card}</Touchable>;
 }

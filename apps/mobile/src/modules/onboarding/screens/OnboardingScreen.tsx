@@ -1,72 +1,83 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Heading, type StackProps, Text, useIsTablet, XStack, YStack } from "@luxkontor/ui";
+import { Heading, Text, useIsTablet, XStack, YStack } from "@luxkontor/ui";
 import { StatusBar } from "expo-status-bar";
-import { ScrollView } from "react-native";
+import type { PropsWithChildren } from "react";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BrandHero, GRAPHITE } from "../../session/components/BrandHero";
+import { GRAPHITE } from "../../session/components/BrandHero";
 import { OnboardingActions } from "../components/OnboardingActions";
 import { OnboardingChoices } from "../components/OnboardingChoices";
+import { WelcomeHero } from "../components/WelcomeHero";
 
 const PANEL_RADIUS = 24;
+const PANEL_WIDTH = 480;
 
-function WelcomeHero({ titleSize, ...props }: StackProps & { titleSize: number }) {
+function Introduction() {
   const { t } = useTranslation();
   return (
-    <BrandHero {...props}>
-      <Heading variant="title" fontSize={titleSize} lineHeight={`${titleSize + 6}px`} maxFontSizeMultiplier={1.3}>
-        {t("common.appName")}
-      </Heading>
-      <Text textAlign="center">{t("onboarding.tagline")}</Text>
-    </BrandHero>
+    <YStack gap={8} paddingVertical={24}>
+      <Heading variant="title">{t("onboarding.welcome")}</Heading>
+      <Text color="text-muted">{t("onboarding.introduction")}</Text>
+    </YStack>
   );
 }
 
-function PhoneLayout() {
+function CenteredColumn({ children }: PropsWithChildren) {
+  return (
+    <YStack alignSelf="center" width="100%" maxWidth={PANEL_WIDTH} paddingHorizontal={16}>
+      {children}
+    </YStack>
+  );
+}
+
+function StackedLayout() {
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   return (
     <>
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
-        <WelcomeHero titleSize={34} flexGrow={1} />
+        <WelcomeHero flexGrow={1} paddingBottom={isTablet ? 48 : 20} />
         <YStack
           paddingTop={16}
-          paddingHorizontal={16}
           borderTopLeftRadius={PANEL_RADIUS}
           borderTopRightRadius={PANEL_RADIUS}
           backgroundColor="background"
         >
-          <OnboardingChoices />
+          <CenteredColumn>
+            {isTablet && <Introduction />}
+            <OnboardingChoices />
+          </CenteredColumn>
         </YStack>
       </ScrollView>
-      <YStack
-        paddingTop={8}
-        paddingHorizontal={16}
-        paddingBottom={Math.max(insets.bottom, 16)}
-        backgroundColor="background"
-      >
-        <OnboardingActions />
+      <YStack paddingTop={4} paddingBottom={Math.max(insets.bottom, isTablet ? 48 : 16)} backgroundColor="background">
+        <CenteredColumn>
+          <OnboardingActions />
+        </CenteredColumn>
       </YStack>
     </>
   );
 }
 
-function TabletLayout() {
-  const { t } = useTranslation();
+function SplitLayout() {
+  const insets = useSafeAreaInsets();
   return (
-    <XStack flex={1} justifyContent="center" alignItems="stretch">
-      <WelcomeHero titleSize={48} flex={1} alignSelf="center" maxHeight="100%" aspectRatio={0.85} paddingBottom={96} />
-      <YStack width={460}>
+    <XStack flex={1} alignItems="stretch">
+      <WelcomeHero flex={1} paddingBottom={120} />
+      <YStack
+        width={PANEL_WIDTH}
+        marginTop={24}
+        marginRight={24}
+        marginBottom={Math.max(insets.bottom, 24)}
+        borderRadius={PANEL_RADIUS}
+        backgroundColor="background"
+      >
         <ScrollView
-          contentContainerStyle={{ flexGrow: 1, justifyContent: "center", paddingVertical: 32, paddingRight: 32 }}
+          contentContainerStyle={{ flexGrow: 1, justifyContent: "center", paddingHorizontal: 40, paddingBottom: 24 }}
         >
-          <YStack gap={16} padding={24} borderRadius={PANEL_RADIUS} backgroundColor="background">
-            <YStack gap={4}>
-              <Heading variant="subtitle">{t("onboarding.welcome")}</Heading>
-              <Text color="text-muted">{t("onboarding.introduction")}</Text>
-            </YStack>
-            <OnboardingChoices />
-            <OnboardingActions />
-          </YStack>
+          <Introduction />
+          <OnboardingChoices />
+          <OnboardingActions />
         </ScrollView>
       </YStack>
     </XStack>
@@ -76,10 +87,11 @@ function TabletLayout() {
 export function OnboardingScreen() {
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
   return (
     <YStack flex={1} paddingTop={insets.top} style={{ backgroundColor: GRAPHITE }}>
       <StatusBar style="light" />
-      {isTablet ? <TabletLayout /> : <PhoneLayout />}
+      {isTablet && width > height ? <SplitLayout /> : <StackedLayout />}
     </YStack>
   );
 }
