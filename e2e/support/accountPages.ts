@@ -1,0 +1,20 @@
+import { expect, type Page } from "@playwright/test";
+
+import type { DevApi } from "../../dev/testing/DevApi";
+
+/** Fills the fields of a server page by their IDs and submits its form. */
+export async function submitPageForm(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [id, value] of Object.entries(values)) await page.locator(`#${id}`).fill(value);
+  await page.locator("form button.button").click();
+}
+
+/** Waits for the first mail to email and returns its link. */
+export async function waitForMailedLink(server: DevApi, email: string): Promise<string> {
+  async function findLink(): Promise<string> {
+    const path = `/dev/fakes/mail/messages?recipient=${encodeURIComponent(email)}`;
+    const [mail] = await server.requestJson<{ text: string }[]>(path);
+    return /http\S+token=\S+/.exec(mail?.text ?? "")?.[0] ?? "";
+  }
+  await expect.poll(findLink).not.toBe("");
+  return findLink();
+}
