@@ -10,6 +10,7 @@ const AMBER = "#FFB224";
 /** The server's product and shared project pages, which open in the app when it is installed. */
 const APP_LINK_PATHS = ["/p/", "/s/"];
 
+const buildNumber = process.env.BUILD_NUMBER ?? "1";
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const httpsHosts = apiUrl?.startsWith("https://") ? [new URL(apiUrl).hostname] : [];
 if (process.env.NODE_ENV === "production" && httpsHosts.length === 0 && apiUrl) {
@@ -28,6 +29,7 @@ const config: ExpoConfig = {
   extra: { apiUrl },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber,
     supportsTablet: true,
     associatedDomains: httpsHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
@@ -38,6 +40,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     // Required only for a device push token.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
