@@ -1,3 +1,4 @@
+import type { Asset } from "expo-asset";
 import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
@@ -11,6 +12,12 @@ function getFile({ directory, name }: FileLocation): File {
   const parent = new Directory(Paths.cache, directory);
   parent.create({ idempotent: true });
   return new File(parent, name);
+}
+
+/** The web view that prints a document cannot read the app's assets. */
+async function createFontDataUrl(asset: Asset): Promise<string> {
+  const { localUri, uri } = await asset.downloadAsync();
+  return `data:font/ttf;base64,${await new File(localUri ?? uri).base64()}`;
 }
 
 export const expoFileService: FileService = {
@@ -27,8 +34,9 @@ export const expoFileService: FileService = {
     await getFile(location).write(text);
   },
   async writePdfFile(location, html) {
+    const printedHtml = await embedFonts(html, createFontDataUrl);
     // Without textZoom, Android applies the system font size, which would change the page breaks.
-    const { uri } = await printToFileAsync({ html: await embedFonts(html), ...A4_POINTS, textZoom: 100 });
+    const { uri } = await printToFileAsync({ html: printedHtml, ...A4_POINTS, textZoom: 100 });
     await new File(uri).move(getFile(location), { overwrite: true });
   },
   async viewFile(location, title) {

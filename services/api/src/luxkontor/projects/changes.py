@@ -102,7 +102,7 @@ async def _write_revision(
     project.notes = fields.notes
     project.status = fields.status
     project.revision += 1
-    project.updated_at = get_current_time()
+    project.updated_at = project.deleted_at or get_current_time()
 
     item_columns = {name: [getattr(item, name) for item in fields.items] for name in ProjectItemFields.model_fields}
     await session.execute(delete(ProjectItem).where(ProjectItem.project_id == project.id))

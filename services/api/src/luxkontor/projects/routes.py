@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from fastapi import APIRouter, Query, Request
+from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import HTMLResponse
 
 from luxkontor.accounts.dependencies import CurrentUser, OptionalUser
@@ -86,7 +86,11 @@ async def delete_share_link(session: DatabaseSession, user: CurrentUser, project
 
 
 @router.get("/shared-projects/{token}")
-async def get_shared_project(session: DatabaseSession, viewer: OptionalUser, token: str) -> SharedProjectResponse:
+async def get_shared_project(
+    response: Response, session: DatabaseSession, viewer: OptionalUser, token: str
+) -> SharedProjectResponse:
+    # A cached response would outlive the revocation of the link.
+    response.headers["Cache-Control"] = "no-store"
     return await read_shared_project(session, token, viewer_company_id=viewer.company_id if viewer else None)
 
 

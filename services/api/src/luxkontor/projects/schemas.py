@@ -56,6 +56,7 @@ class NewProjectEvent(ApiModel):
 
 class ProjectEventResponse(ApiModel):
     id: UUID
+    project_id: UUID
     type: ProjectEventType
     detail: str = Field(description="The app writes a JSON object and translates it. It shows other text unchanged.")
     at: datetime = Field(description="The device's time. It is shown, but orders nothing.")

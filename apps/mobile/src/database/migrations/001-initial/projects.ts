@@ -11,7 +11,7 @@ export const PROJECT_TABLES = `
     sync_state TEXT NOT NULL,
     is_visible INTEGER NOT NULL,
     -- 1 when the server may hold events after events_cursor.
-    has_new_events INTEGER NOT NULL DEFAULT 0,
+    has_new_events INTEGER NOT NULL DEFAULT 1,
     events_cursor TEXT,
     -- A Project. The columns from name to is_visible are derived from it, so that a list parses no items.
     json TEXT NOT NULL,

@@ -1,12 +1,11 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Badge, Button, Heading, Notice, Screen, Text, Touchable, XStack, YStack } from "@luxkontor/ui";
+import { Badge, Heading, Notice, Screen, Text, Touchable, XStack, YStack } from "@luxkontor/ui";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useMemo } from "react";
 
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useCurrentUser } from "../../auth/hooks/useCurrentUser";
-import { useAddToCart } from "../../cart/hooks/useAddToCart";
-import { LineAmount } from "../../pricing/components/LineAmount";
+import { addToCart } from "../../cart/data/cartEdits";
 import { TotalsCard } from "../../pricing/components/TotalsCard";
 import { parseMoney } from "../../pricing/lib/money";
 import { calculateTotals } from "../../pricing/lib/priceRules";
@@ -14,8 +13,19 @@ import { ProductThumbnail } from "../../products/components/ProductThumbnail";
 import { describeAttributes, getLocalizedName } from "../../products/lib/variantTexts";
 import type { SharedProject } from "../hooks/useSharedProject";
 import { groupByRoom } from "../lib/roomGroups";
+import { MoveToCartButton } from "./MoveToCartButton";
 import { NoticeAction } from "./NoticeAction";
 import { RoomList } from "./RoomList";
+
+function PriceRow({ unitCents, quantity }: { unitCents: number; quantity: number }) {
+  const { t, formatMoney } = useTranslation();
+  return (
+    <XStack flexWrap="wrap" alignSelf="stretch" justifyContent="space-between" columnGap={12} marginTop={4}>
+      <Text variant="caption">{t("common.unitPrice", { price: formatMoney(unitCents) })}</Text>
+      <Text variant="strong">{formatMoney(unitCents * quantity)}</Text>
+    </XStack>
+  );
+}
 
 function SharedItemRow({ item }: { item: SharedProject["items"][number] }) {
   const translator = useTranslation();
@@ -25,19 +35,15 @@ function SharedItemRow({ item }: { item: SharedProject["items"][number] }) {
   const attributes = describeAttributes(item.attributes, translator);
   return (
     <Touchable onPress={() => navigation.push("Product", { articleNo, quantity })}>
-      <XStack flexWrap="wrap" columnGap={12} paddingHorizontal={14} paddingVertical={12}>
+      <XStack alignItems="flex-start" gap={12} paddingHorizontal={14} paddingVertical={12}>
         <ProductThumbnail url={item.thumbnailUrl} size={56} />
-        <YStack flex={1} alignItems="flex-start" minWidth={150}>
+        <YStack flex={1} alignItems="flex-start">
           <Text variant="strong">{`${formatNumber(quantity)} × ${getLocalizedName(item, language)}`}</Text>
           <Text variant="code">{articleNo}</Text>
           {attributes !== "" && <Text variant="caption">{attributes}</Text>}
           {!item.active && <Badge tone="danger" label={t("products.discontinued")} />}
+          {unitPriceSnapshot ? <PriceRow unitCents={parseMoney(unitPriceSnapshot)} quantity={quantity} /> : null}
         </YStack>
-        {unitPriceSnapshot ? (
-          <YStack marginLeft="auto">
-            <LineAmount unitCents={parseMoney(unitPriceSnapshot)} quantity={quantity} />
-          </YStack>
-        ) : null}
       </XStack>
     </Touchable>
   );
@@ -61,7 +67,6 @@ function HiddenPricesNotice() {
 
 export function SharedProjectDetail({ project }: { project: SharedProject }) {
   const { t, formatDayAndTime } = useTranslation();
-  const addToCart = useAddToCart();
   const { items, totals } = project;
   const rooms = useMemo(
     () =>
@@ -74,9 +79,8 @@ export function SharedProjectDetail({ project }: { project: SharedProject }) {
   const address = [project.clientName, project.site].filter(Boolean).join("\n");
   const origin = [project.companyName, t("projects.updatedAt", { time: formatDayAndTime(project.updatedAt) })];
 
-  const cartButton = (
-    <Button label={t("projects.moveToCart")} disabled={addToCart.isPending} onPress={() => addToCart.mutate(items)} />
-  );
+  const cartLines = items.map(({ variantId, quantity }) => ({ variantId, quantity }));
+  const cartButton = <MoveToCartButton moveItems={(context) => addToCart(context, cartLines)} />;
   return (
     <Screen footer={items.length > 0 && cartButton}>
       <RoomList
@@ -84,20 +88,17 @@ export function SharedProjectDetail({ project }: { project: SharedProject }) {
         showsPrices={Boolean(totals)}
         renderItem={(item) => <SharedItemRow item={item} />}
         ListHeaderComponent={
-          <YStack gap={4} paddingVertical={8}>
+          <YStack gap={8} paddingVertical={8}>
             <Heading variant="subtitle">{project.name}</Heading>
             {address !== "" && <Text>{address}</Text>}
             <Text variant="caption">{origin.filter(Boolean).join(" · ")}</Text>
+            {!totals && <HiddenPricesNotice />}
           </YStack>
         }
         ListEmptyComponent={<Notice message={t("projects.noItemsTitle")} />}
         ListFooterComponent={
           <YStack paddingTop={16}>
-            {totals ? (
-              <TotalsCard totals={calculateTotals([parseMoney(totals.net)], totals.vatRate)} />
-            ) : (
-              <HiddenPricesNotice />
-            )}
+            {totals && <TotalsCard totals={calculateTotals([parseMoney(totals.net)], totals.vatRate)} />}
           </YStack>
         }
       />

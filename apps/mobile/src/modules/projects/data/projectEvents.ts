@@ -5,7 +5,7 @@ import type { SqlConnection, SqlReader } from "../../../platform/sql/SqlDatabase
 import type { DataContext } from "../../../runtime/DataContext";
 import type { ProjectChange } from "../lib/projectChanges";
 
-export type ProjectEvent = Schemas["ProjectEventResponse"];
+export type ProjectEvent = Omit<Schemas["ProjectEventResponse"], "projectId">;
 
 const EVENT_TYPES: Record<ProjectChange["kind"], ProjectEvent["type"]> = {
   created: "created",

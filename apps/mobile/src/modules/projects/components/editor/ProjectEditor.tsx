@@ -1,9 +1,10 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Icon, IconButton, Screen, SegmentedControl, Touchable, XStack, YStack } from "@luxkontor/ui";
+import { Heading, Icon, IconButton, Screen, SegmentedControl, Touchable, XStack, YStack } from "@luxkontor/ui";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Share from "lucide-react-native/icons/share";
 import { useLayoutEffect, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useAppNavigation } from "../../../../navigation/useAppNavigation";
 import type { ProjectView } from "../../data/readProjectView";
@@ -17,6 +18,7 @@ import { ProjectFooter } from "./ProjectFooter";
 import { SyncNotice } from "./SyncNotice";
 
 const TABS = ["items", "details", "history"] as const;
+const HEADER_ACTIONS_WIDTH = 104;
 
 export interface EditorPlacement extends ProjectTransitions {
   /** A stack screen shows the title and the actions in its native header, a tablet pane above its content. */
@@ -33,6 +35,16 @@ function HeaderActions({ onOpenSheet }: { onOpenSheet: (name: ProjectSheetName) 
   );
 }
 
+/** Truncates a long name before it reaches the two actions. */
+function HeaderTitle({ children }: { children: string }) {
+  const maxWidth = useWindowDimensions().width - 2 * HEADER_ACTIONS_WIDTH;
+  return (
+    <Heading variant="strong" numberOfLines={1} maxWidth={maxWidth} maxFontSizeMultiplier={1.3}>
+      {children}
+    </Heading>
+  );
+}
+
 export function ProjectEditor({
   project,
   hasNativeHeader,
@@ -46,7 +58,7 @@ export function ProjectEditor({
 
   useLayoutEffect(() => {
     if (!hasNativeHeader) return;
-    navigation.setOptions({ title: name, headerRight: () => <HeaderActions onOpenSheet={setSheetName} /> });
+    navigation.setOptions({ title: name, headerTitle: ({ children }) => <HeaderTitle>{children}</HeaderTitle>, headerRight: () => <HeaderActions onOpenSheet={setSheetName} /> });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [hasNativeHeader, name, navigation]);
 
