@@ -18,7 +18,7 @@ export const OFFICE_ITEMS: TestItem[] = [
 /** Returns the ID of each variant by article number. */
 export async function fetchVariantIds({ api }: TestUser): Promise<Map<string, string>> {
   const variantIds = new Map<string, string>();
-  for (let since: string | null = null, hasMore = true; hasMore; ) {
+  for (let since: string | null = null, hasMore = true; hasMore;) {
     const page: Schemas["CatalogPage"] = await readBody(api.GET("/catalog", { params: { query: { since } } }));
     for (const { articleNo, id } of page.products.flatMap((product) => product.variants)) variantIds.set(articleNo, id);
     ({ nextCursor: since, hasMore } = page);
@@ -52,4 +52,10 @@ export async function createServerProject(
 export async function fetchServerProjects({ api }: TestUser): Promise<ServerProject[]> {
   const { items } = await readBody(api.GET("/projects", { params: { query: { limit: 100 } } }));
   return items.filter((project) => project.deletedAt === null);
+}
+
+/** Returns the path of the project's link, as "s/TOKEN". */
+export async function shareServerProject({ api }: TestUser, { id }: ServerProject): Promise<string> {
+  const { url } = await readBody(api.POST("/projects/{id}/share", { params: { path: { id } } }));
+  return new URL(url).pathname.slice(1);
 }

@@ -1,18 +1,30 @@
 import path from "node:path";
 
-import { readBody } from "@luxkontor/api-client";
-
 import { REPOSITORY_DIRECTORY } from "../../dev/paths";
 import { BOLLARD, DISCONTINUED_DOWNLIGHT, DOWNLIGHT, HIGH_BAY, PENDANT } from "../../dev/testing/seedValues";
-import { createServerProject, OFFICE_ITEMS, saveServerProject } from "../../dev/testing/serverProjects";
+import {
+  createServerProject,
+  fetchServerProjects,
+  OFFICE_ITEMS,
+  saveServerProject,
+  shareServerProject,
+} from "../../dev/testing/serverProjects";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import type { PreviewApp } from "../support/PreviewApp";
 import { openQuote } from "../support/quotes";
 
 const NAMES = {
-  de: { office: "Büro 2. OG", warehouse: "Logistikhalle Nord mit Außenanlage", rooms: ["Flur", "Besprechung", "Halle"] },
-  en: { office: "Office 2F", warehouse: "North warehouse and its grounds", rooms: ["Corridor", "Meeting room", "Hall"] },
+  de: {
+    office: "Büro 2. OG",
+    warehouse: "Logistikhalle Nord mit Außenanlage",
+    rooms: ["Flur", "Besprechung", "Halle"],
+  },
+  en: {
+    office: "Office 2F",
+    warehouse: "North warehouse and its grounds",
+    rooms: ["Corridor", "Meeting room", "Hall"],
+  },
 };
 
 function createOfficeFields({ language }: PreviewApp) {
@@ -127,7 +139,8 @@ test("changed prices and a conflict", async ({ app, context, server }) => {
   await captureText(app, t("projects.shareOffline"), "project-share-offline");
   await app.pressControl(t("common.close"));
 
-  await saveServerProject(user, { ...project, clientName: "Nordfracht Logistik SE" });
+  const [currentProject] = await fetchServerProjects(user);
+  await saveServerProject(user, { ...project, ...currentProject, clientName: "Nordfracht Logistik SE" });
   await context.setOffline(false);
   await captureText(app, t("projects.conflict_edited"), "project-conflict");
   await app.pressControl(t("projects.resolveConflict"));
@@ -138,14 +151,14 @@ test("a shared project", async ({ app, page, server }) => {
   const { t, language } = app;
   const user = await server.createUser("customer", { language });
   const project = await createServerProject(user, { ...createOfficeFields(app), ...createWarehouseFields(app) });
-  const { url } = await readBody(user.api.POST("/projects/{id}/share", { params: { path: { id: project.id } } }));
+  const linkPath = await shareServerProject(user, project);
 
-  await page.goto(url);
+  await page.goto(`${server.apiUrl}/${linkPath}`);
   await captureText(app, project.name, "project-share-page");
   await page.goto(`${server.apiUrl}/s/revoked`);
   await captureText(app, t("projects.linkInvalidTitle"), "project-share-page-revoked");
 
-  await app.launchApp({ path: new URL(url).pathname.slice(1) });
+  await app.launchApp({ path: linkPath });
   await captureText(app, HIGH_BAY.articleNo, "project-shared-guest");
   await app.pressControl(t("common.signIn"));
   await app.signIn(user.email);

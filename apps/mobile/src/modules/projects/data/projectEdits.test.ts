@@ -183,7 +183,10 @@ describe("history", () => {
     ["Room Corridor → No room", () => moveItemsToRoom(context, { projectId, itemIds: [itemId], room: " " })],
     ["3 removed", () => removeItem(context, { projectId, itemId })],
     ["Status Draft → Archived", () => setProjectStatus(context, { projectId, status: "archived" })],
-    ["Site address – → Quay 1, Kiel", () => setProjectDetail(context, { projectId, field: "site", text: "Quay 1\nKiel" })],
+    [
+      "Site address – → Quay 1, Kiel",
+      () => setProjectDetail(context, { projectId, field: "site", text: "Quay 1\nKiel" }),
+    ],
     ["Notes changed", () => setProjectDetail(context, { projectId, field: "notes", text: "Call first" })],
     ["1 item moved to the cart", () => moveProjectToCart(context, projectId)],
   ])("an edit logs %j", async (expectedText, applyEdit) => {

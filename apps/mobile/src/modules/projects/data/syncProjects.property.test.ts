@@ -83,7 +83,10 @@ async function resolveConflicts(model, context) {
     if (project.syncState !== "conflict") continue;
     const shownMarkers = [project, project.serverCopy].flatMap((copy) => listMarkers(copy.content));
     for (const marker of shownMarkers) model.conflictMarkers.add(marker);
-    await resolveConflict(context, { projectId: project.id, resolution: LOSSLESS_RESOLUTIONS[getConflictKind(project)] });
+    await resolveConflict(context, {
+      projectId: project.id,
+      resolution: LOSSLESS_RESOLUTIONS[getConflictKind(project)],
+    });
   }
 }
 

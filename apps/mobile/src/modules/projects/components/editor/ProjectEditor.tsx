@@ -58,7 +58,11 @@ export function ProjectEditor({
 
   useLayoutEffect(() => {
     if (!hasNativeHeader) return;
-    navigation.setOptions({ title: name, headerTitle: ({ children }) => <HeaderTitle>{children}</HeaderTitle>, headerRight: () => <HeaderActions onOpenSheet={setSheetName} /> });
+    navigation.setOptions({
+      title: name,
+      headerTitle: ({ children }) => <HeaderTitle>{children}</HeaderTitle>,
+      headerRight: () => <HeaderActions onOpenSheet={setSheetName} />,
+    });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [hasNativeHeader, name, navigation]);
 
