@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 
 from tests.imports.support import list_errors, list_statuses, list_warnings
@@ -78,6 +80,36 @@ async def test_version_12_article_is_imported(import_file, get_product):
         "2000000000015",
         "12.35",
     ]
+
+
+async def test_rounded_unit_price_causes_a_warning(import_file):
+    report = await import_file(BMECAT_12)
+
+    assert list_warnings(report) == ["The list price per order unit is rounded from 12.345 to 12.35."]
+
+
+async def test_windows_1252_characters_in_an_iso_8859_1_file_are_read(import_file, get_product):
+    await import_file(BMECAT_12.replace(b"leuchte", " „Süd“ –".encode("cp1252")))
+
+    assert (await get_product())["nameDe"] == "Poller „Süd“ – grün"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_date"),
+    [("2020", "31 Dec 2020"), ("2020-02", "29 Feb 2020"), ("2020-02-03+01:00", "3 Feb 2020")],
+)
+async def test_end_date_is_the_last_day_of_its_period(import_file, text, expected_date):
+    report = await import_file(create_document(create_price("10", validity=create_element("VALID_END_DATE", text))))
+
+    assert list_warnings(report) == [f"The latest list price in the file was only valid until {expected_date}."]
+
+
+@pytest.mark.parametrize(("text", "expected_date"), [("2099", date(2099, 1, 1)), ("2099-02", date(2099, 2, 1))])
+async def test_start_date_is_the_first_day_of_its_period(import_file, text, expected_date):
+    report = await import_file(create_document(create_price("10", validity=create_element("VALID_START_DATE", text))))
+
+    [error] = report.list_errors()
+    assert (error.message_name, error.parameters) == ("error_future_list_price", {"value": expected_date})
 
 
 async def test_groups_below_the_root_become_categories(import_file, get_catalog):

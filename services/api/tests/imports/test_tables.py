@@ -93,6 +93,20 @@ async def test_number_format_supplies_leading_zeros(import_file):
     assert report.records[0].article_no == "000815"
 
 
+@pytest.mark.parametrize(("first_cell", "second_cell"), [("12.000", "1.250"), ("12,000", "1,000,000")])
+async def test_thousands_separator_is_inferred_from_the_column(import_file, first_cell, second_cell):
+    report = await import_file(f"articleNo;Bestand\nA;{first_cell}\nB;{second_cell}", "stock")
+
+    assert report.records[0].values["onHandQuantity"] == 12000
+
+
+@pytest.mark.parametrize("other_rows", ["B;7", "B;7.000", "B;1,250", "B;1.250\nC;1,250"])
+async def test_quantity_stays_ambiguous_without_an_inferred_separator(import_file, other_rows):
+    report = await import_file(f"articleNo;Bestand\nA;12.000\n{other_rows}", "stock")
+
+    assert list_errors(report)[0] == (2, "onHandQuantity", "ambiguous_number")
+
+
 async def test_date_cell_is_read(import_file):
     content = create_workbook([["articleNo", "Bestand", "nextArrival"], ["A", 0, date(2031, 3, 4)]])
 

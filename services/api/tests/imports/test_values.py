@@ -51,6 +51,8 @@ def test_price_notations_have_one_value(cell):
         ("color", "Messing", "Messing"),
         ("ean", "2 000000 000015", "2000000000015"),
         ("ean", Decimal("2.000000000015E+12"), "2000000000015"),
+        ("ean", "2.000.000.000.015", "2000000000015"),
+        ("ean", "2,000,000,000,015.00", "2000000000015"),
         ("ean", "0000000000000", None),
         ("articleNo", "12E14", "12E14"),
         ("nameDe", "Tu\u0308r\u00a0\nleuchte", "Tür leuchte"),
@@ -60,6 +62,9 @@ def test_price_notations_have_one_value(cell):
         ("validUntil", "2031-03-04", date(2031, 3, 4)),
         ("validUntil", "04.03.2031", date(2031, 3, 4)),
         ("validUntil", "4.3.31 00:00", date(2031, 3, 4)),
+        ("validUntil", "4. März 2031", date(2031, 3, 4)),
+        ("validUntil", "04. Mrz 31", date(2031, 3, 4)),
+        ("validUntil", "04-Oct-2031", date(2031, 10, 4)),
     ],
 )
 def test_cell_is_parsed(key, cell, expected):
@@ -98,6 +103,7 @@ def test_cell_is_parsed(key, cell, expected):
         ("eprelId", "abc", "invalid_eprel_id"),
         ("active", "vielleicht", "invalid_boolean"),
         ("validUntil", "01/02/2031", "invalid_date"),
+        ("validUntil", "4. Quartal 2031", "invalid_date"),
         ("validUntil", "31.02.2031", "invalid_date"),
         ("validUntil", Decimal(47911), "invalid_date"),
     ],

@@ -27,6 +27,8 @@ class Column:
     unit: str | None = None
     # The file must have the column, and every row a value.
     required: bool = False
+    # The values are integers, so a cell such as "1.250" shows that "12.000" has a thousands separator too.
+    is_quantity: bool = False
 
 
 def get_column_label(language: Language, key: str) -> str:
@@ -81,7 +83,11 @@ SPEC_COLUMNS = (
 )
 CATALOG_COLUMNS = (
     ARTICLE_NO_COLUMN,
-    Column("nameDe", texts.parse_text, ["Name", "Bezeichnung DE", "Artikelbezeichnung", "Artikelname", "Kurztext"]),
+    Column(
+        "nameDe",
+        texts.parse_text,
+        ["Name", "Bezeichnung DE", "Bezeichnung 1", "Artikelbezeichnung", "Artikelname", "Produktname", "Kurztext"],
+    ),
     Column("listPrice", parse_price, ["Listenpreis netto", "Preis", "Price"], "EUR"),
     Column("parentArticleNo", codes.parse_identifier, ["Hauptartikelnummer", "Elternartikel", "Vaterartikel"]),
     Column("nameEn", texts.parse_text, ["Bezeichnung englisch"]),
@@ -116,6 +122,7 @@ STOCK_COLUMNS = (
         ["Quantity", "Stock", "Lagerbestand", "Menge"],
         "Stück",
         required=True,
+        is_quantity=True,
     ),
     Column("nextArrival", parse_date, ["Nächster Wareneingang", "Liefertermin"]),
 )

@@ -1,5 +1,6 @@
 """Access to child elements by local name, in any namespace."""
 
+import re
 from functools import cache
 from typing import Any, TypeAlias
 
@@ -9,6 +10,9 @@ from luxkontor.imports.errors import InputError
 
 # lxml has no type annotations.
 Element: TypeAlias = Any
+
+# Windows exporters declare ISO-8859-1 for Windows-1252, which has characters such as € and – at these code points.
+C1_CONTROL_CHARACTER = re.compile(r"[\x80-\x9f]")
 
 
 @cache
@@ -36,10 +40,10 @@ def find_elements(parent: Element, *path: str) -> list[Element]:
 
 def get_text(element: Element) -> str:
     if len(element) == 0:
-        return (element.text or "").strip()
+        return _normalize_text(element.text or "")
     for entity in element.iter(etree.Entity):
         raise InputError("unresolved_entity", row=element.sourceline, value=entity.text)
-    return " ".join(element.itertext()).strip()
+    return _normalize_text(" ".join(element.itertext()))
 
 
 def find_texts(parent: Element, *path: str) -> list[str]:
@@ -49,3 +53,7 @@ def find_texts(parent: Element, *path: str) -> list[str]:
 def find_text(parent: Element, *path: str) -> str:
     """Return the first text at path, or an empty string."""
     return next(iter(find_texts(parent, *path)), "")
+
+
+def _normalize_text(text: str) -> str:
+    return C1_CONTROL_CHARACTER.sub(lambda match: match[0].encode("latin-1").decode("cp1252", "replace"), text).strip()

@@ -4,9 +4,9 @@ from decimal import Decimal
 
 from luxkontor.imports.bmecat.elements import Element, find_elements, find_text, find_texts, get_attribute
 from luxkontor.imports.bmecat.header import CatalogDefaults
+from luxkontor.imports.bmecat.validity import read_end_date, read_start_date
 from luxkontor.imports.errors import InputError
 from luxkontor.imports.report import Report
-from luxkontor.imports.values.dates import parse_date
 from luxkontor.imports.values.numbers import list_number_readings, round_price
 from luxkontor.imports.values.texts import parse_text
 from luxkontor.localization import get_business_date
@@ -45,7 +45,13 @@ def read_list_price(article: Element, defaults: CatalogDefaults, report: Report)
     price_quantity = parse_xml_number(quantity_text)
     if price_quantity <= 0:
         raise InputError("invalid_price_quantity", value=quantity_text)
-    return round_price(price.amount / price_quantity)
+    unit_price = price.amount / price_quantity
+    list_price = round_price(unit_price)
+    if list_price != unit_price:
+        report.add_warning(
+            "rounded_list_price", row=article.sourceline, column="listPrice", value=unit_price, price=list_price
+        )
+    return list_price
 
 
 def _list_prices(article: Element, defaults: CatalogDefaults) -> list[ListPrice]:
@@ -56,22 +62,13 @@ def _list_prices(article: Element, defaults: CatalogDefaults) -> list[ListPrice]
             currency=(find_text(price, "PRICE_CURRENCY") or defaults.currency).upper(),
             territories=[territory.upper() for territory in find_texts(price, "TERRITORY")],
             lower_bound=parse_xml_number(find_text(price, "LOWER_BOUND") or "1"),
-            start_date=_find_date(details, "valid_start_date") or date.min,
-            end_date=_find_date(details, "valid_end_date") or date.max,
+            start_date=read_start_date(details),
+            end_date=read_end_date(details),
         )
         for details in find_elements(article, "ARTICLE_PRICE_DETAILS|PRODUCT_PRICE_DETAILS")
         for price in find_elements(details, "ARTICLE_PRICE|PRODUCT_PRICE")
         if get_attribute(price, "price_type") == "net_list" and (amount := find_text(price, "PRICE_AMOUNT"))
     ]
-
-
-def _find_date(details: Element, date_type: str) -> date | None:
-    """BMEcat 2005 has an element for each date_type, and 1.2 has DATETIME with an attribute."""
-    texts = find_texts(details, date_type.upper())
-    for element in find_elements(details, "DATETIME"):
-        if get_attribute(element, "type") == date_type:
-            texts += find_texts(element, "DATE")
-    return parse_date(texts[0]) if texts else None
 
 
 def _select_price(prices: list[ListPrice], today: date) -> ListPrice:

@@ -52,5 +52,5 @@ def parse_ip_rating(cell: Cell) -> str:
 
 
 def _parse_digits(cell: Cell) -> str:
-    """Remove the spaces and hyphens between groups of digits, and the decimal zeros of a number format."""
-    return re.sub(r"[ -]|[.,]0{1,2}$", "", parse_identifier(cell))
+    """Remove spaces and hyphens, and the thousands separators and decimal zeros of a number format."""
+    return re.sub(r"[ -]|[.,](?=\d{3}\b)|[.,]0{1,2}$", "", parse_identifier(cell))

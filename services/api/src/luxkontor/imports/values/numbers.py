@@ -1,7 +1,7 @@
 """Numbers in German and English notation."""
 
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from decimal import Decimal
 
 from luxkontor.imports.errors import InputError
@@ -13,6 +13,8 @@ UNGROUPED_NUMBER = re.compile(r"[+-]?(\d+([.,]\d+)?|[.,]\d+)(e[+-]?\d{1,3})?", r
 GROUPED_NUMBER = re.compile(
     r"[+-]?[1-9]\d{0,2}(?P<separator>[., '’])\d{3}((?P=separator)\d{3})*((?!(?P=separator))[.,]\d+)?"
 )
+# "1.250" or "1.000.000". "12.000" does not match, because it is also 12 with three decimals.
+GROUPED_INTEGER = re.compile(r"[1-9]\d{0,2}(?P<separator>[.,])(?!000$)\d{3}((?P=separator)\d{3})*")
 EURO_SIGN = re.compile(r"^(€|euro?) ?| ?(€|euro?)$", re.IGNORECASE)
 ZERO_CENTS_DASH = re.compile(r"(?<=[.,])[-–]{1,2}$")
 PIECE_UNIT = re.compile(r" ?(st|stk|stck|stück|pcs?)\.?$", re.IGNORECASE)
@@ -43,6 +45,18 @@ def round_price(amount: Decimal) -> Decimal:
     if not 0 < amount <= MAX_PRICE or round_to_cent(amount) == 0:
         raise InputError("price_out_of_range", value=amount, limit=MAX_PRICE)
     return round_to_cent(amount)
+
+
+def infer_thousands_separator(quantity_cells: Iterable[Cell]) -> str | None:
+    """Return the thousands separator on which all unambiguous quantity_cells agree."""
+    matches = (GROUPED_INTEGER.fullmatch(cell) for cell in quantity_cells if isinstance(cell, str))
+    separators = {match["separator"] for match in matches if match}
+    return separators.pop() if len(separators) == 1 else None
+
+
+def remove_thousands_separator(cell: Cell, separator: str) -> Cell:
+    match = GROUPED_NUMBER.fullmatch(cell) if isinstance(cell, str) else None
+    return match[0].replace(separator, "") if match and match["separator"] == separator else cell
 
 
 def parse_quantity(cell: Cell, *, minimum: int, maximum: int) -> int:
