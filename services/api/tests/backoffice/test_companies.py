@@ -4,7 +4,7 @@ from tests.backoffice.browser import find_messages, find_row_links, find_texts, 
 from tests.pages.browser import get_field_errors, get_heading
 
 FIELDS = {"name": "Neu GmbH", "customerNumber": "K-900", "priceListId": "PLANNER", "vatPercent": "19"}
-VAT_ERROR = "Please enter a percentage such as 19, 8.1 or 0."
+VAT_ERROR = "Please enter a percentage such as 19 or 8.1."
 
 
 async def test_new_company_is_saved(staff_client):

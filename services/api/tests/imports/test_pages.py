@@ -79,7 +79,17 @@ async def test_running_import_refreshes_its_page(staff_client, upload_catalog):
     response = await staff_client.get(await upload_catalog())
 
     assert find_messages(response) == ["The import is waiting to start."]
-    assert find_values(response, "//meta[@http-equiv='refresh']/@content") == ["2"]
+    assert response.headers["Refresh"] == "2"
+
+
+async def test_refresh_can_be_paused(staff_client, upload_catalog):
+    response = await staff_client.get(await upload_catalog())
+    [pause_url] = find_values(response, "//a[.='Pause page updates']/@href")
+
+    paused_response = await staff_client.get(response.url.join(pause_url))
+
+    assert find_messages(paused_response) == ["The import is waiting to start."]
+    assert "Refresh" not in paused_response.headers
 
 
 async def test_preview_shows_the_change_and_stores_nothing(staff_client, create_preview, import_file, get_product):

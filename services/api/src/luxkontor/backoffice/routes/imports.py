@@ -25,6 +25,7 @@ from luxkontor.pages.rendering import get_page_language
 
 # In the order in which staff need to see them.
 ROW_STATUSES = [RowStatus.INVALID, RowStatus.CHANGED, RowStatus.NEW, RowStatus.UNCHANGED]
+REFRESH_INTERVAL_SECONDS = 2
 WORKBOOK_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 router = APIRouter()
@@ -75,20 +76,25 @@ async def upload_import(
 
 @router.get("/imports/{id}")
 async def show_import(
-    request: Request, session: DatabaseSession, run_id: PathId, rows: RowStatus | None = None
+    request: Request, session: DatabaseSession, run_id: PathId, rows: RowStatus | None = None, refresh: bool = True
 ) -> Response:
     run = await get_run(session, run_id)
     summary = run.summaries[get_page_language(request)] if run.summaries else None
     row_statuses = [status for status in ROW_STATUSES if summary and summary.row_counts[status]]
+    is_running = run.status in RUNNING_STATUSES
     context = {
         "run": run,
-        "is_running": run.status in RUNNING_STATUSES,
+        "is_running": is_running,
+        "is_refreshing": refresh,
         "summary": summary,
         "preview_columns": PREVIEW_COLUMNS[run.kind],
         "row_statuses": row_statuses,
         "selected_status": rows if rows in row_statuses else next(iter(row_statuses), None),
     }
-    return render_staff_page(request, "imports/detail.html", context)
+    response = render_staff_page(request, "imports/detail.html", context)
+    if is_running and refresh:
+        response.headers["Refresh"] = str(REFRESH_INTERVAL_SECONDS)
+    return response
 
 
 @router.post("/imports/{id}/apply")

@@ -24,9 +24,10 @@
 .cluster > * { min-width: 0; }
 .columns { display: grid; grid-template-columns: minmax(0, 1fr) 21rem; align-items: start; gap: 16px; }
 .columns.aside-first { grid-template-columns: 21rem minmax(0, 1fr); }
-.grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 16rem), 1fr)); gap: 16px; }
+.grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 14rem), 1fr)); gap: 16px; }
 .narrow { width: 100%; max-width: 36rem; }
 .intro { max-width: 48rem; }
+.nowrap { white-space: nowrap; }
 .multiline { white-space: pre-line; }
 .media-row { display: flex; align-items: center; gap: 12px; }
 .media-row > div { min-width: 0; }
@@ -85,7 +86,7 @@ body:has(:popover-open) { pointer-events: none; }
 .timeline .cancelled .icon { background: var(--danger-surface); color: var(--danger); }
 
 .thumbnail { display: grid; flex: none; place-items: center; width: 48px; height: 48px; border-radius: 12px; background: var(--surface-muted); color: var(--text-muted); object-fit: contain; }
-.gallery { display: grid; grid-template-columns: repeat(auto-fill, minmax(9.5rem, 1fr)); gap: 16px; padding: 0; list-style: none; }
+.gallery { display: grid; grid-template-columns: repeat(auto-fill, minmax(9rem, 1fr)); gap: 16px; padding: 0; list-style: none; }
 .gallery img { display: block; width: 100%; aspect-ratio: 1; border: 1px solid var(--border); border-radius: 12px; background: var(--surface-muted); object-fit: contain; }
 .gallery .row { gap: 4px; margin-top: 8px; }
 .news-text { align-items: start; padding: 12px; border-radius: 12px; background: var(--background); }
@@ -94,7 +95,7 @@ body:has(:popover-open) { pointer-events: none; }
 .table-card { position: relative; padding: 0; overflow-x: auto; }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 12px 16px; text-align: left; }
-th { color: var(--text-muted); font-size: 0.8125rem; font-weight: 600; }
+th { color: var(--text-muted); font-size: 0.8125rem; font-weight: 600; white-space: nowrap; }
 tbody tr { border-top: 1px solid var(--border); }
 :is(th, td).end { text-align: right; }
 .stacking :is(strong, .row-link, p) { overflow-wrap: anywhere; }
@@ -111,6 +112,7 @@ a.mono { font-weight: 400; }
 }
 
 @media (max-width: 59.99rem) {
+  html { scroll-padding-top: 5rem; }
   .shell { display: block; }
   .shell > main { padding: 16px 16px 32px; }
   .sidebar { flex-direction: row; align-items: center; justify-content: space-between; gap: 8px; height: auto; padding: 8px 16px 8px 8px; border-right: 0; border-bottom: 1px solid var(--border); }
@@ -123,6 +125,8 @@ a.mono { font-weight: 400; }
 
 @media (max-width: 46rem) {
   .filters:has([type="date"]) .search-field { flex-basis: 100%; }
+  .filters .field:has([type="date"]) { flex-basis: 8.5rem; }
+  .filters .field input[type="date"] { padding-inline: 6px; }
   .chips { flex-wrap: nowrap; margin: -4px -16px; padding: 4px 16px; overflow-x: auto; scroll-padding-inline: 48px; white-space: nowrap; }
   .chips a[aria-current] { scroll-initial-target: nearest; }
   .stacking, .stacking tbody { display: block; }
@@ -131,6 +135,9 @@ a.mono { font-weight: 400; }
   .stacking tr:first-child { border-top: 0; }
   .stacking td { min-width: 0; padding: 0; }
   .stacking td:is(:first-child, .full-width) { flex-basis: 100%; }
+}
+
+@media (min-width: 23rem) and (max-width: 46rem) {
   .stacking tr:has(.corner) td:first-child { flex: 1 1 calc(100% - 9.75rem); order: -1; }
   .stacking .corner { flex-basis: 9rem; order: -1; }
 }

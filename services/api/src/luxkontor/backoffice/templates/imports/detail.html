@@ -3,10 +3,6 @@
 {% from "backoffice/templates/icons.html" import render_icon %}
 {% from "backoffice/templates/imports/components.html" import render_finding, render_run_badge %}
 {% block title %}{{ t("imports.title_" ~ run.kind) }}{% endblock %}
-{% block head %}
-{{ super() }}
-{% if is_running %}<meta http-equiv="refresh" content="2">{% endif %}
-{% endblock %}
 {% block back_link %}{{ render_back_link("/backoffice/imports?kind=" ~ run.kind, t("backoffice.imports")) }}{% endblock %}
 {% block badges %}{{ render_run_badge(run.status) }}{% endblock %}
 {% block actions %}

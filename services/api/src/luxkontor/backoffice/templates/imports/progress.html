@@ -12,5 +12,13 @@
     {{ t("imports.progress_queued") }}
     {% endif %}
   </p>
-  <p class="caption">{{ t("imports.progress_hint") }}</p>
+  <div class="row">
+    <p class="caption">{{ t("imports.progress_hint") }}</p>
+    {% if is_refreshing %}
+    {# Each refresh resets the focus, so a keyboard user could not reach this link without autofocus. #}
+    <a class="button secondary" href="?refresh=false" autofocus>{{ t("imports.pause_refresh") }}</a>
+    {% else %}
+    <a class="button secondary" href="{{ request.url.path }}">{{ t("imports.resume_refresh") }}</a>
+    {% endif %}
+  </div>
 </section>

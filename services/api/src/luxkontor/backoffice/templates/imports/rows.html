@@ -1,7 +1,7 @@
 {% from "backoffice/templates/imports/components.html" import render_row_count %}
-<nav class="chips" aria-label="{{ t('imports.rows') }}">
+<nav id="rows" class="chips" aria-label="{{ t('imports.rows') }}">
   {% for status in row_statuses %}
-  <a href="?rows={{ status }}" {% if status == selected_status %}aria-current="true"{% endif %}>{{ render_row_count(status, summary.row_counts[status]) }}</a>
+  <a href="?rows={{ status }}#rows" {% if status == selected_status %}aria-current="true"{% endif %}>{{ render_row_count(status, summary.row_counts[status]) }}</a>
   {% endfor %}
 </nav>
 {% if selected_status == "invalid" %}
@@ -36,7 +36,7 @@
           <p class="caption amount">{{ t("imports.row") }} {{ item.row }}</p>
         </td>
         {% if selected_status == "invalid" %}
-        <td>{{ t("imports.column_" ~ item.column) if item.column else "–" }}</td>
+        <td class="nowrap">{{ t("imports.column_" ~ item.column) if item.column else "–" }}</td>
         <td class="full-width"><p class="danger-text">{{ item.message }}</p></td>
         {% else %}
         {% for cell in item.cells %}<td class="{{ 'end amount' if loop.last }}"><p>{{ cell }}</p></td>{% endfor %}
