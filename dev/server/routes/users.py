@@ -8,7 +8,7 @@ from luxkontor.accounts.login_sessions import create_login_session
 from luxkontor.accounts.models import Company
 from luxkontor.accounts.schemas import TokenPair, UserResponse
 from luxkontor.accounts.service import find_user_by_email, get_user
-from luxkontor.backoffice.approvals import approve_user
+from luxkontor.backoffice.approvals import approve_user, withdraw_approval
 from luxkontor.database import DatabaseSession
 from luxkontor.dependencies import AppSettings, PathId
 from luxkontor.errors import NotFoundError
@@ -57,3 +57,8 @@ async def create_user_session(session: DatabaseSession, settings: AppSettings, u
 async def approve_as_installer(session: DatabaseSession, user_id: PathId) -> None:
     statement = select(Company.id).where(Company.customer_number == INSTALLER_COMPANY.customer_number)
     await approve_user(session, user_id=user_id, company_id=(await session.execute(statement)).scalar_one())
+
+
+@router.post("/users/{id}/withdraw-approval", status_code=204)
+async def withdraw_user_approval(session: DatabaseSession, user_id: PathId) -> None:
+    await withdraw_approval(session, user_id)
