@@ -10,4 +10,24 @@ test("orders", async ({ app, page }) => {
   await app.pressControl(new RegExp(t("orders.status_shipped")));
   await expect(app.getText(t("orders.trackShipment"))).toBeVisible();
   await captureScreen(page, "order-shipped");
+
+  await app.pressControl(t("orders.reorder"));
+  await expect(app.getControl(t("orders.openCart"))).toBeVisible();
+  await captureScreen(page, "order-reorder");
+});
+
+test("unpaid order", async ({ app, page, server }) => {
+  const { t } = app;
+  const user = await server.createUser("customer", { language: app.language });
+  const lines = [
+    { articleNo: "DL-150-830-WH", quantity: 3 },
+    { articleNo: "BL-080-830-AN", quantity: 2 },
+  ];
+  const order = await server.placeOrder(user, { lines, payment: "online", reference: "Büro 2. OG", note: "Tor 2" });
+  await app.launchApp({ email: user.email, path: `orders/${order.id}` });
+  await expect(app.getControl(t("orders.resumePayment"))).toBeVisible();
+  await captureScreen(page, "order-unpaid");
+
+  await app.getText(t("orders.payment_online")).scrollIntoViewIfNeeded();
+  await captureScreen(page, "order-facts");
 });

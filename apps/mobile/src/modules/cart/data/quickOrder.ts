@@ -3,6 +3,7 @@ import type { Language } from "@luxkontor/i18n";
 import { defineStoredValue } from "../../../database/storedValue";
 import type { DataContext } from "../../../runtime/DataContext";
 import { MAX_LINE_COUNT, MAX_QUANTITY } from "../../pricing/lib/limits";
+import { readCatalogSyncState } from "../../products/data/syncCatalog";
 import { type Columns, parseHeader, type PastedRow, splitRows } from "../lib/pastedRows";
 import { type ResolvedRow, resolveRow, type RowProblem } from "../lib/resolveRow";
 import { listInterpretations } from "../lib/rowInterpretations";
@@ -48,6 +49,9 @@ export async function reviewQuickOrder(
   text: string,
   language: Language,
 ): Promise<QuickOrderReview> {
+  // During the first download, a valid article number would be reported as unknown.
+  if (!(await readCatalogSyncState(context)).completedAt) await context.runSync("catalog");
+
   const headerRows: PastedRow[] = [];
   let columns: Columns | null = null;
   const dataRows = [];
