@@ -12,6 +12,8 @@ export class FakeNetworkService implements NetworkService {
   timeoutMs?: number;
   /** Each attempted request, as "GET /path". */
   readonly requests: string[] = [];
+  /** Switches the mode once, when request is attempted. */
+  modeTrigger: { request: string; mode: NetworkMode } | null = null;
   readonly WebSocket: typeof WebSocket;
   private mode: NetworkMode = "online";
   private readonly sockets: WebSocket[] = [];
@@ -31,8 +33,14 @@ export class FakeNetworkService implements NetworkService {
   }
 
   fetch: FetchFunction = async (url, init) => {
+    const request = `${init.method} ${new URL(url).pathname}`;
+    this.requests.push(request);
+    if (this.modeTrigger?.request === request) {
+      this.setMode(this.modeTrigger.mode);
+      this.modeTrigger = null;
+    }
+
     const { mode } = this;
-    this.requests.push(`${init.method} ${new URL(url).pathname}`);
     if (mode === "offline") throw new TypeError("Network request failed");
     if (mode === "captivePortal") return new Response("<h1>Wi-Fi</h1>", { headers: { "Content-Type": "text/html" } });
     if (mode === "hanging") await new Promise((_, reject) => init.signal?.addEventListener("abort", reject));
