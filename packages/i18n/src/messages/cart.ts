@@ -18,6 +18,18 @@ export const cart = {
     de: { one: "Position entfernt", other: "{{count}} Positionen entfernt" },
     en: { one: "Item removed", other: "{{count}} items removed" },
   },
+  linesSkipped: {
+    de: {
+      one: "1 Position wurde nicht gespeichert, weil der Artikel unbekannt oder der Warenkorb voll ist.",
+      other:
+        "{{count}} Positionen wurden nicht gespeichert, weil die Artikel unbekannt sind oder der Warenkorb voll ist.",
+    },
+    en: {
+      one: "1 item was not saved because the article is unknown or the cart is full.",
+      other: "{{count}} items were not saved because the articles are unknown or the cart is full.",
+    },
+  },
+  acknowledge: { de: "Verstanden", en: "Got it" },
   removeArticle: { de: "{{articleNo}} entfernen", en: "Remove {{articleNo}}" },
   removeDiscontinued: { de: "Nicht Lieferbares entfernen", en: "Remove discontinued items" },
   replaceWith: { de: "Durch {{articleNo}} ersetzen", en: "Replace with {{articleNo}}" },
@@ -149,6 +161,10 @@ export const cart = {
   problem_quantityTooLarge: {
     de: "Je Artikel sind insgesamt höchstens {{limit}} Stück möglich.",
     en: "The total per article can be at most {{limit}}.",
+  },
+  problem_severalArticles: {
+    de: "Die Zeile nennt mehrere Artikel oder Verpackungen. Schreiben Sie einen Artikel je Zeile.",
+    en: "The line names several articles or pack sizes. Write one article per line.",
   },
   problem_severalNumbers: {
     de: "Mehrere Zahlen könnten die Menge sein. Kopieren Sie die Kopfzeile mit, oder nur Artikel und Menge.",

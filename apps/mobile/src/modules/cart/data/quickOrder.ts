@@ -40,7 +40,7 @@ export function saveQuickOrderText({ ownerId, writeData }: DataContext, text: st
 
 /** Returns true when text is longer than a header row and a full cart. */
 export function exceedsQuickOrderLimit(text: string): boolean {
-  return text.length > MAX_TEXT_LENGTH || (text.match(/\w.*/g)?.length ?? 0) > MAX_LINE_COUNT + 1;
+  return text.length > MAX_TEXT_LENGTH || (text.match(/[^\s;,].*/g)?.length ?? 0) > MAX_LINE_COUNT + 1;
 }
 
 /** Matches pasted text against the local catalog. Every row ends up as a header, in a line or as a problem. */

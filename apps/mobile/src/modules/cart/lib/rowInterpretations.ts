@@ -20,7 +20,8 @@ function createInterpretations(codeText: string, quantityTexts: string[]): RowIn
 }
 
 /** An article number can contain spaces, so every run of words is a candidate. Shorter runs come first. */
-function interpretWords(words: string[]): RowInterpretation[] {
+function interpretWords(text: string): RowInterpretation[] {
+  const words = text.replaceAll('"', "").split(" ");
   const interpretations: RowInterpretation[] = [];
   for (let wordCount = 1; wordCount <= MAX_CODE_WORD_COUNT; wordCount += 1) {
     for (let start = 0; start <= Math.min(words.length - wordCount, MAX_CODE_START_INDEX); start += 1) {
@@ -34,10 +35,18 @@ function interpretWords(words: string[]): RowInterpretation[] {
 
 /** Lists the ways to read row. The catalog decides between them. */
 export function listInterpretations({ cells }: PastedRow, columns: Columns | null): RowInterpretation[] {
-  if (cells.length === 1) return interpretWords(cells.join().replaceAll('"', "").split(" "));
+  if (cells.length === 1) return interpretWords(cells.join());
   if (columns) {
     const quantityText = cells[columns.quantityIndex] ?? "";
     return columns.codeIndexes.flatMap((index) => createInterpretations(cells[index] ?? "", [quantityText]));
+  }
+  // A typed row can end in a delimiter. The empty cell makes a code without a quantity a problem.
+  const [firstCell = "", ...otherCells] = cells;
+  if (otherCells.every((cell) => cell === "")) {
+    return interpretWords(firstCell).map(({ code, quantityTexts }) => ({
+      code,
+      quantityTexts: [...quantityTexts, ""],
+    }));
   }
   return cells.flatMap((cell, index) =>
     createInterpretations(
