@@ -16,7 +16,7 @@ import { useCartStock } from "../hooks/useCartStock";
 import { useReplaceVariant } from "../hooks/useReplaceVariant";
 import { CartFooter } from "./CartFooter";
 import { CartLineRow } from "./CartLineRow";
-import { CheckoutStatusNotice } from "./CheckoutStatusNotice";
+import { CartNotices } from "./CartNotices";
 import { DeliveryForm } from "./DeliveryForm";
 import { LinesAndSummary } from "./LinesAndSummary";
 
@@ -50,7 +50,7 @@ export function CartContent({ lines, onRemove }: CartContentProps) {
             <IconButton variant="circle" icon={ListX} label={t("cart.clear")} onPress={() => onRemove(lines)} />
           </>
         }
-        header={<CheckoutStatusNotice />}
+        header={<CartNotices />}
         lines={lines}
         renderLine={(line) => (
           <CartLineRow

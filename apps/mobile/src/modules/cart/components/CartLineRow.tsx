@@ -90,9 +90,7 @@ export function CartLineRow({ line, onRemove, ...controlProps }: CartLineRowProp
         />
       </XStack>
       {isOrderable(line) && <LineControls line={line} {...controlProps} />}
-      {variant?.isActive === false && variant.successorArticleNo ? (
-        <SuccessorButton variantId={variant.id} successorArticleNo={variant.successorArticleNo} />
-      ) : null}
+      {variant?.isActive === false && <SuccessorButton variant={variant} />}
     </YStack>
   );
 }

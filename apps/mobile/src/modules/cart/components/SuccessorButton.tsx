@@ -1,31 +1,22 @@
 import { useTranslation } from "@luxkontor/i18n";
 import { Button } from "@luxkontor/ui";
 
-import { useLocalQuery } from "../../../runtime/useLocalQuery";
-import { findVariantByCode } from "../../products/data/findVariantByCode";
+import type { PricedVariant } from "../../products/data/pricedVariants";
+import { useSuccessor } from "../../products/hooks/useSuccessor";
 import { useReplaceVariant } from "../hooks/useReplaceVariant";
 
-interface SuccessorButtonProps {
-  variantId: string;
-  successorArticleNo: string;
-}
-
-/** Offers to replace a discontinued line, provided that its successor can be ordered. */
-export function SuccessorButton({ variantId, successorArticleNo }: SuccessorButtonProps) {
+/** Offers to replace a discontinued line, provided that it has a successor that can be ordered. */
+export function SuccessorButton({ variant }: { variant: PricedVariant }) {
   const { t } = useTranslation();
   const replaceVariant = useReplaceVariant();
-  const successor = useLocalQuery({
-    key: ["cartSuccessor", successorArticleNo],
-    topics: ["catalog"],
-    readData: (context) => findVariantByCode(context, { kind: "articleNo", value: successorArticleNo }),
-  }).data?.variant;
+  const successor = useSuccessor(variant);
 
-  if (!successor?.isActive) return null;
+  if (!successor) return null;
   return (
     <Button
       variant="secondary"
       label={t("cart.replaceWith", { articleNo: successor.articleNo })}
-      onPress={() => replaceVariant({ oldVariantId: variantId, newVariantId: successor.id })}
+      onPress={() => replaceVariant({ oldVariantId: variant.id, newVariantId: successor.id })}
       style={{ marginTop: 10 }}
     />
   );

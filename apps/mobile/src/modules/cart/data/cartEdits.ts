@@ -11,7 +11,7 @@ export interface CartAddition {
   added: CartLine[];
   /** The added lines whose merged quantity was limited to MAX_QUANTITY. */
   capped: CartLine[];
-  /** Left out because the variant is discontinued or unknown. */
+  /** Left out because the variant is discontinued. */
   unavailable: CartLine[];
   /** Left out because the cart holds MAX_LINE_COUNT lines. */
   overLimit: CartLine[];
@@ -69,7 +69,7 @@ export function replaceCartVariant(
   });
 }
 
-/** Merges lines into the cart within the caller's transaction. */
+/** Merges lines into the cart within the caller's transaction. A variant that is not synced yet counts as active. */
 export async function mergeIntoCart(
   transaction: SqlConnection,
   context: DataContext,
@@ -83,7 +83,7 @@ export async function mergeIntoCart(
 
   for (const line of lines) {
     const { variantId } = line;
-    if (!variants.get(variantId)?.isActive) {
+    if (variants.get(variantId)?.isActive === false) {
       addition.unavailable.push(line);
     } else if (!quantities.has(variantId) && quantities.size >= MAX_LINE_COUNT) {
       addition.overLimit.push(line);

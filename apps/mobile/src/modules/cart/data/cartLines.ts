@@ -4,7 +4,7 @@ import { defineChangeQueue } from "../../../database/changeQueue";
 import { insertRows } from "../../../database/insertRows";
 import type { SqlConnection, SqlReader } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
-import { MAX_LINE_COUNT } from "../../pricing/lib/limits";
+import { MAX_LINE_COUNT, MAX_QUANTITY } from "../../pricing/lib/limits";
 
 /** In a change, the quantity 0 removes the line. */
 export type CartLine = Schemas["CartLineChange"];
@@ -27,12 +27,19 @@ export async function storeCartLines(transaction: SqlConnection, ownerId: string
   await transaction.runStatement("DELETE FROM cart_lines WHERE owner_id = ? AND quantity = 0", [ownerId]);
 }
 
+/** The API refuses a change with an invalid quantity, which would block the queue. */
+function validateQuantity({ quantity }: CartLine): void {
+  if (Number.isInteger(quantity) && quantity >= 0 && quantity <= MAX_QUANTITY) return;
+  throw new RangeError(`quantity must be an integer between 0 and ${MAX_QUANTITY}, got ${quantity}`);
+}
+
 /** Applies a user's edit to the local cart and queues it for the server. */
 export async function editCartLines(
   transaction: SqlConnection,
   { ownerId, services }: Pick<DataContext, "ownerId" | "services">,
   lines: CartLine[],
 ): Promise<void> {
+  lines.forEach(validateQuantity);
   await storeCartLines(transaction, ownerId, lines);
 
   // Unsent edits of one line collapse to the last one.

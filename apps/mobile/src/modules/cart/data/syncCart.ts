@@ -4,6 +4,7 @@ import { defineStoredValue } from "../../../database/storedValue";
 import type { SqlConnection, SqlReader } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
 import { cartQueue, readCartLines, storeCartLines } from "./cartLines";
+import { recordSkippedLines } from "./skippedLines";
 
 export const storedCartRevision = defineStoredValue<number>("cart.revision");
 
@@ -40,6 +41,7 @@ export async function syncCart({ api, database, ownerId, requestSync, user, writ
     await writeData(["cart"], async (transaction) => {
       await cartQueue.deleteChange(transaction, changeId);
       await storeServerCart(transaction, ownerId, cart);
+      await recordSkippedLines(transaction, ownerId, cart.skippedVariantIds.length);
     });
     change = await claimNextChange();
   }

@@ -3,7 +3,7 @@ import { ListSkeleton, Screen, ScrollContent } from "@luxkontor/ui";
 
 import { ErrorState } from "../../../components/ErrorState";
 import { CartContent } from "../components/CartContent";
-import { CheckoutStatusNotice } from "../components/CheckoutStatusNotice";
+import { CartNotices } from "../components/CartNotices";
 import { EmptyCart } from "../components/EmptyCart";
 import { usePricedCart } from "../hooks/usePricedCart";
 import { useRemoveCartLines } from "../hooks/useRemoveCartLines";
@@ -17,7 +17,7 @@ export function CartScreen() {
   return (
     <Screen title={t("common.cartTab")}>
       <ScrollContent>
-        <CheckoutStatusNotice />
+        <CartNotices />
         {cartQuery.isPending && <ListSkeleton hasImages />}
         {cartQuery.isError && <ErrorState error={cartQuery.error} onRetry={cartQuery.refetch} />}
         {cartQuery.isSuccess && <EmptyCart />}

@@ -4,6 +4,7 @@ import { insertRows } from "../../../database/insertRows";
 import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
 import { restoreDeliveryTexts } from "../../cart/data/deliveryDetails";
+import { joinIndexWords, listIndexWords, parseSearchTerms } from "../../products/lib/searchText";
 import { isCancelledUnpaid } from "../lib/paymentState";
 
 export type Order = Schemas["OrderResponse"];
@@ -19,7 +20,8 @@ export interface OrderFilter {
 const parseOrderRow = (row: { json: string }): Order => JSON.parse(row.json) as Order;
 
 function createSearchText({ number, reference, lines }: Order): string {
-  return [number, reference, ...lines.flatMap((line) => [line.articleNo, line.name])].join(" ").toLowerCase();
+  const texts = [number, reference, ...lines.flatMap((line) => [line.articleNo, line.name])];
+  return joinIndexWords(listIndexWords(texts.join(";")));
 }
 
 /** The server returns the lines of an unpaid order to the cart. This returns its reference and note, once. */
@@ -59,7 +61,8 @@ export async function readOrder({ database, ownerId }: DataContext, orderId: str
 
 /** Returns the matching orders, newest first. */
 export async function readOrders({ database, ownerId }: DataContext, filter: OrderFilter): Promise<Order[]> {
-  const words = filter.searchText?.toLowerCase().match(/\S+/g) ?? [];
+  // Without its leading space, a short term also matches within a word: "17" finds LK-2027-00017.
+  const words = parseSearchTerms(filter.searchText ?? "").map((term) => term.trim());
   const rows = await database.selectRows<{ json: string }>(
     `SELECT json FROM orders WHERE owner_id = ? AND status = coalesce(?, status)
      ${"AND instr(search_text, ?) ".repeat(words.length)} ORDER BY created_at DESC LIMIT ?`,

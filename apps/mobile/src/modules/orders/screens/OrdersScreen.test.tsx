@@ -1,7 +1,10 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
+import { editLocalCatalog } from "../../../../tests/support/carts";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
+import { storeOrders } from "../data/orders";
 
 let user;
 let officeOrder;
@@ -57,4 +60,55 @@ test("a guest who follows an order link sees the order after signing in", async 
   await pressControl("Sign in");
 
   expect(await screen.findByText("1 × Downlight Arlo 150")).toBeVisible();
+});
+
+test("offline, a shipped order shows its timeline, tracking and address", async () => {
+  await server.setOrderStatus(officeOrder.id, "confirmed", "shipped");
+  const device = await createTestDevice(server, { user });
+  device.services.network.setMode("offline");
+  await renderApp({ device, path: "orders" });
+
+  await pressControl(/Office/);
+
+  expect(await screen.findByText("Muster Logistik · ML00340434161")).toBeVisible();
+  expect(screen.getByText("Confirmed")).toBeVisible();
+  expect(screen.getByText(/^Lager/)).toBeVisible();
+});
+
+test("the end of the list loads the next page", async () => {
+  const device = await createTestDevice(server, { user });
+  const olderOrders = Array.from({ length: 60 }, (_, index) => ({
+    ...officeOrder,
+    id: `older-${index}`,
+    reference: `Job ${index}`,
+    createdAt: new Date(Date.UTC(2020, 0, index + 1)).toISOString(),
+  }));
+  await device.context.writeData([], (transaction) => storeOrders(transaction, user.id, olderOrders));
+  await renderApp({ device, path: "orders" });
+
+  for (let offset = 0; offset < 10_000 && !screen.queryByText("Job 0"); offset += 500) {
+    const [row] = await screen.findAllByText(/^Job \d+$/);
+    await fireEvent.scroll(row, { nativeEvent: { contentOffset: { x: 0, y: offset } } });
+  }
+
+  expect(await screen.findByText("Job 0")).toBeVisible();
+});
+
+test("reorder uses the current prices and lists what it left out", async () => {
+  const lines = [
+    { articleNo: "DL-150-830-WH", quantity: 3 },
+    { articleNo: "PN-625-840-WH", quantity: 2 },
+  ];
+  const order = await server.placeOrder(user, { lines });
+  const device = await createTestDevice(server, { user });
+  await editLocalCatalog(device, "UPDATE customer_prices SET net_price_cents = 8500");
+  await editLocalCatalog(device, "UPDATE variants SET is_active = 0 WHERE article_no = 'PN-625-840-WH'");
+  await renderApp({ device, path: `orders/${order.id}` });
+
+  await pressControl("Reorder");
+  expect(await screen.findByText("Left out because discontinued")).toBeVisible();
+  expect(screen.getByText("2 × LED panel Plano 625 (PN-625-840-WH)")).toBeVisible();
+
+  await pressControl("Open cart");
+  expect(await screen.findByText("€85.00 each")).toBeVisible();
 });
