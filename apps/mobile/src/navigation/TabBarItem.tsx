@@ -37,8 +37,19 @@ export function TabBarItem({ name, isSelected, badgeCount, onPress }: TabBarItem
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={{ flex: 1, alignItems: "center", gap: 2 }}
+      // The label precedes the badge in reading order, as it does in aria-label.
+      style={{ flex: 1, flexDirection: "column-reverse", alignItems: "center", gap: 2 }}
     >
+      <Text
+        fontFamily={isSelected ? "semibold" : "medium"}
+        fontSize={11.5}
+        lineHeight="16px"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {label}
+      </Text>
       <YStack
         alignItems="center"
         justifyContent="center"
@@ -50,16 +61,6 @@ export function TabBarItem({ name, isSelected, badgeCount, onPress }: TabBarItem
         <Icon icon={TABS[name].icon} color={isAccented ? "on-accent" : color} />
         <CountBadge count={badgeCount} />
       </YStack>
-      <Text
-        fontFamily={isSelected ? "semibold" : "medium"}
-        fontSize={11.5}
-        lineHeight="16px"
-        color={color}
-        numberOfLines={1}
-        allowFontScaling={false}
-      >
-        {label}
-      </Text>
     </Touchable>
   );
 }
