@@ -76,7 +76,9 @@ export class FakePushService implements PushService {
     this.tray.delete(collapseId);
   }
 
+  /** As on Android, a count of 0 clears the tray. */
   async setBadgeCount(count: number): Promise<void> {
+    if (count === 0) this.tray.clear();
     this.badgeCount = count;
   }
 

@@ -14,6 +14,9 @@ import { openWasmDatabase } from "./wasmSqlDatabase";
 
 export function createPreviewServices(): AppServices {
   const network = new FakeWindowNetworkService();
+  const push = new FakePushService();
+  // Playwright stores the answer to the permission prompt.
+  if (localStorage.getItem("pushPromptResult") === "denied") push.promptResult = "denied";
   return {
     // Playwright stores the address of its own server, so that one build serves every test.
     apiUrl: localStorage.getItem("apiUrl") ?? "http://127.0.0.1:8000",
@@ -27,7 +30,7 @@ export function createPreviewServices(): AppServices {
     lifecycle: createExpoLifecycleService(),
     links: new FakeWindowLinkService(),
     network,
-    push: new FakePushService(),
+    push,
     secureStorage: new FakeLocalSecureStorage(),
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { PushData } from "../../apps/mobile/src/platform/push/PushService";
+import type { LocalNotification, PushData } from "../../apps/mobile/src/platform/push/PushService";
 import type { TestDevice } from "./createTestDevice";
 import type { DevApi } from "./DevApi";
 import { waitUntil } from "./waitUntil";
@@ -17,7 +17,7 @@ interface GatewayPush {
 /** Stands in for APNs: carries the pushes that the fake gateway has accepted for token to a test device. */
 export class PushRelay {
   readonly token = randomUUID();
-  deliveredCount = 0;
+  readonly deliveredPushes: LocalNotification[] = [];
   private readonly server: DevApi;
   private readonly device: TestDevice;
 
@@ -34,13 +34,14 @@ export class PushRelay {
 
   async deliverNewPushes(): Promise<void> {
     const { lifecycle, push } = this.device.services;
-    const path = `/dev/fakes/push/notifications?token=${this.token}&offset=${this.deliveredCount}`;
+    const path = `/dev/fakes/push/notifications?token=${this.token}&offset=${this.deliveredPushes.length}`;
     for (const { title, message, collapse_id, badge, data } of await this.server.requestJson<GatewayPush[]>(path)) {
-      this.deliveredCount += 1;
+      const notification = { collapseId: collapse_id, title, body: message, data: data.body };
+      this.deliveredPushes.push(notification);
       if (lifecycle.isActive()) {
         push.emitPush(data.body);
       } else {
-        await push.presentNotification({ collapseId: collapse_id, title, body: message, data: data.body });
+        await push.presentNotification(notification);
         await push.setBadgeCount(badge);
       }
     }
@@ -48,10 +49,10 @@ export class PushRelay {
 
   /** Waits for the worker, then delivers at least one push. */
   async deliverNextPush(): Promise<void> {
-    const previousCount = this.deliveredCount;
+    const previousCount = this.deliveredPushes.length;
     await waitUntil(async () => {
       await this.deliverNewPushes();
-      return this.deliveredCount > previousCount;
+      return this.deliveredPushes.length > previousCount;
     });
   }
 }

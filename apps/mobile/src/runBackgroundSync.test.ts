@@ -3,6 +3,7 @@ import { waitUntil } from "../../../dev/testing/waitUntil";
 import { createOrderingDevice } from "../tests/support/createOrderingDevice";
 import { server } from "../tests/support/server";
 import { showDueNotifications } from "./modules/notifications/data/dueNotifications";
+import { signOut } from "./modules/session/data/signOut";
 import { runBackgroundSync } from "./runBackgroundSync";
 
 let order;
@@ -101,6 +102,18 @@ test("the task stops when the user opens the app", async () => {
   services.lifecycle.setActive(true);
 
   await expect(task).rejects.toMatchObject({ code: "aborted" });
+});
+
+test("an offline sign-out is completed without opening the app", async () => {
+  services.network.setMode("offline");
+  await signOut(device.runtime);
+  await expect(device.context.runSync("logouts")).rejects.toMatchObject({ code: "offline" });
+  services.network.setMode("online");
+  services.network.requests.length = 0;
+
+  await runBackgroundSync(services);
+
+  expect(services.network.requests).toEqual(["POST /auth/logout"]);
 });
 
 test("an expired session clears the tray and the badge", async () => {

@@ -21,6 +21,8 @@ export async function runBackgroundSync(services: AppServices): Promise<void> {
     await context.runSync("notifications");
     await showDueNotificationsInTray(context);
     await context.runSync("pushToken");
+    // After an offline sign-out, the gateway keeps pushing until the server has ended the login session.
+    await context.runSync("logouts");
   } finally {
     unsubscribe();
     // The sync may have found that the session has expired.

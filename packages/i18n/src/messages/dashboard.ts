@@ -14,6 +14,9 @@ export const dashboard = {
 
   scanTitle: { de: "Etikett scannen", en: "Scan a label" },
   scanHint: { de: "Preis und Bestand sofort sehen", en: "See price and stock at once" },
+  searchTitle: { de: "Leuchte finden", en: "Find a luminaire" },
+  searchHint: { de: "Nach Name, Nummer oder Leistung", en: "By name, number or wattage" },
+  quickOrderHint: { de: "Artikelliste tippen oder einfügen", en: "Type or paste a list of articles" },
 
   allOrders: { de: "Alle Bestellungen", en: "All orders" },
   noOrdersTitle_guest: { de: "Zu Ihren Preisen bestellen", en: "Order at your prices" },
@@ -46,4 +49,6 @@ export const dashboard = {
     en: "Put luminaires together and get the cost and a quote.",
   },
   startProject: { de: "Erstes Projekt anlegen", en: "Start your first project" },
+
+  allNotifications: { de: "Alle Mitteilungen", en: "All notifications" },
 } satisfies Messages;

@@ -23,6 +23,10 @@ export const errors = {
     de: "Der Server ist gerade nicht verfügbar. Bitte versuchen Sie es gleich noch einmal.",
     en: "The server is currently unavailable. Please try again in a moment.",
   },
+  too_many_attempts: {
+    de: "Zu viele Versuche. Bitte warten Sie einige Minuten.",
+    en: "Too many attempts. Please wait a few minutes.",
+  },
   storage_full: {
     de: "Der Gerätespeicher ist voll. Bitte geben Sie Speicher frei und versuchen Sie es noch einmal.",
     en: "This device's storage is full. Please free up space and try again.",

@@ -12,6 +12,10 @@ export const notifications = {
     en: "You are told when your order is confirmed or shipped.",
   },
   permissionGranted: { de: "Mitteilungen sind erlaubt", en: "Notifications are allowed" },
+  permissionGrantedHint: {
+    de: "Ton und Sperrbildschirm wählen Sie in den Systemeinstellungen.",
+    en: "Choose sound and lock screen in the system settings.",
+  },
   permissionDenied: { de: "Mitteilungen sind blockiert", en: "Notifications are blocked" },
   permissionDeniedHint: {
     de: "Sie können sie in den Systemeinstellungen erlauben.",

@@ -76,3 +76,14 @@ async def test_only_main_switch_mutes_test_notification(customer_client, send_pu
     await customer_client.post("/notifications/test")
 
     assert [push.title for push in await send_pushes()] == expected_titles
+
+
+async def test_test_notifications_are_limited_per_user(customer_client, other_company_client):
+    for _ in range(10):
+        await customer_client.post("/notifications/test")
+
+    response = await customer_client.post("/notifications/test")
+
+    assert response.json()["error"]["code"] == "too_many_attempts"
+    assert len(await read_feed_values(customer_client, "id")) == 10
+    assert (await other_company_client.post("/notifications/test")).status_code == 204

@@ -49,6 +49,10 @@ class RateLimiter:
                 email_key = self._derive_email_key(limit, email)
                 await _increment_counter(session, limit, email_key, limit.max_attempts_per_email)
 
+    async def record_user_action(self, session: AsyncSession, limit: RateLimit, email: str) -> None:
+        """Count an action of a signed-in user in the request's transaction, or raise TooManyAttemptsError."""
+        await _increment_counter(session, limit, self._derive_email_key(limit, email), limit.max_attempts_per_email)
+
     async def record_success(self, session: AsyncSession, limit: RateLimit, email: str) -> None:
         """Subtract the client's attempt and reset the count of email, in the request's transaction."""
         await session.execute(

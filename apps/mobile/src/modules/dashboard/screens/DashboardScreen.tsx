@@ -2,18 +2,55 @@ import { Screen, ScrollContent, useIsTablet, YStack } from "@luxkontor/ui";
 import { RefreshControl } from "react-native";
 
 import { usePullToRefresh } from "../../../runtime/usePullToRefresh";
+import { useCurrentUser } from "../../auth/hooks/useCurrentUser";
 import { PushPermissionPrompt } from "../../notifications/components/PushPermissionPrompt";
+import { CatalogSyncStatus } from "../../products/components/CatalogSyncStatus";
+import { Columns } from "../components/Columns";
 import { DashboardHeader } from "../components/DashboardHeader";
+import { RecentNotifications } from "../components/RecentNotifications";
 import { RecentOrders } from "../components/RecentOrders";
-import { ScanTile } from "../components/ScanTile";
+import { RecentProjects } from "../components/RecentProjects";
+import { QuickOrderTile, ScanTile, SearchTile } from "../components/ShortcutTiles";
 
 const PHONE_CONTENT_STYLE = { gap: 12, paddingTop: 12 };
-const TABLET_CONTENT_STYLE = { gap: 16, maxWidth: 1120, padding: 32 };
+const TABLET_CONTENT_STYLE = { gap: 20, maxWidth: 1280, padding: 32 };
+const MIN_COLUMN_WIDTH = 300;
+
+function PhoneSections() {
+  return (
+    <YStack gap={8}>
+      <YStack gap={12}>
+        <ScanTile />
+        <PushPermissionPrompt />
+      </YStack>
+      <RecentOrders />
+      <RecentProjects />
+    </YStack>
+  );
+}
+
+function TabletSections() {
+  const user = useCurrentUser();
+  return (
+    <YStack gap={16}>
+      <Columns minWidth={MIN_COLUMN_WIDTH}>
+        <ScanTile />
+        <SearchTile />
+        <QuickOrderTile />
+      </Columns>
+      <PushPermissionPrompt />
+      <Columns minWidth={MIN_COLUMN_WIDTH}>
+        <RecentOrders />
+        <RecentProjects />
+        {user && <RecentNotifications />}
+      </Columns>
+    </YStack>
+  );
+}
 
 export function DashboardScreen() {
   const isTablet = useIsTablet();
-  const refreshProps = usePullToRefresh(["account", "catalog", "notifications", "orders", "prices"]);
-  const columnProps = isTablet ? { flex: 1, flexBasis: 0 } : {};
+  const refreshProps = usePullToRefresh(["account", "catalog", "notifications", "orders", "prices", "projects"]);
   return (
     <Screen>
       <ScrollContent
@@ -21,13 +58,8 @@ export function DashboardScreen() {
         contentContainerStyle={isTablet ? TABLET_CONTENT_STYLE : PHONE_CONTENT_STYLE}
       >
         <DashboardHeader />
-        <ScanTile />
-        <PushPermissionPrompt />
-        <YStack flexDirection={isTablet ? "row" : "column"} columnGap={24} rowGap={8} marginTop={-4}>
-          <YStack {...columnProps}>
-            <RecentOrders />
-          </YStack>
-        </YStack>
+        {isTablet ? <TabletSections /> : <PhoneSections />}
+        <CatalogSyncStatus />
       </ScrollContent>
     </Screen>
   );

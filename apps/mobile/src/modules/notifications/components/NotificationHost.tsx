@@ -6,9 +6,6 @@ import { startNotificationDelivery } from "../data/startNotificationDelivery";
 import { useOpenNotification } from "../hooks/useOpenNotification";
 import { NotificationBanner } from "./NotificationBanner";
 
-/** The banner covers the header's controls for this long. */
-const BANNER_DURATION_MS = 5000;
-
 function mergeByCollapseId(older: Notification[], newer: Notification[]): Notification[] {
   const newerCollapseIds = new Set(newer.map((notification) => notification.collapseId));
   return [...older.filter((notification) => !newerCollapseIds.has(notification.collapseId)), ...newer];
@@ -27,11 +24,6 @@ export function NotificationHost() {
     () => startNotificationDelivery(runtime, (newer) => setNotifications((older) => mergeByCollapseId(older, newer))),
     [runtime],
   );
-  useEffect(() => {
-    if (notifications.length === 0) return;
-    const timer = setTimeout(() => setNotifications([]), BANNER_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [notifications]);
 
   const ownNotifications = notifications.filter((notification) => notification.userId === ownerId);
   const newestNotification = ownNotifications.at(-1);

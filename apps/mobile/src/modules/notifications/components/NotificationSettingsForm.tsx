@@ -56,7 +56,7 @@ export function NotificationSettingsForm({ savedSettings }: { savedSettings: Not
       </Section>
       <Section title={t("notifications.deviceTitle")}>
         <ListCard>
-          <PushPermissionRow />
+          <PushPermissionRow linksToSettings />
           <ListRow
             icon={Send}
             title={t("notifications.sendTest")}

@@ -9,13 +9,32 @@ import { useDataMutation } from "../../../runtime/useDataMutation";
 import { requestPushPermission } from "../data/pushPermission";
 import { usePushPermission } from "../hooks/usePushPermission";
 
+interface PushPermissionRowProps {
+  /** Links to the system settings also while the permission is granted. */
+  linksToSettings?: boolean;
+}
+
 /** A row for a ListCard. It asks for the system permission, or shows its state and how to change it. */
-export function PushPermissionRow() {
+export function PushPermissionRow({ linksToSettings }: PushPermissionRowProps) {
   const { t } = useTranslation();
   const permission = usePushPermission()?.permission;
   const requestPermission = useDataMutation(requestPushPermission);
   const openSystemSettings = useDataMutation(({ services }) => services.links.openSystemSettings());
+  const settingsLinkProps = {
+    trailing: <Icon icon={ExternalLink} color="text-muted" size={20} />,
+    onPress: openSystemSettings.mutate,
+  };
 
+  if (permission === "granted" && linksToSettings) {
+    return (
+      <ListRow
+        icon={Bell}
+        title={t("notifications.permissionGranted")}
+        description={t("notifications.permissionGrantedHint")}
+        {...settingsLinkProps}
+      />
+    );
+  }
   if (permission === "granted") {
     return (
       <ListRow
@@ -32,8 +51,7 @@ export function PushPermissionRow() {
         icon={BellOff}
         title={t("notifications.permissionDenied")}
         description={t("notifications.permissionDeniedHint")}
-        trailing={<Icon icon={ExternalLink} color="text-muted" size={20} />}
-        onPress={openSystemSettings.mutate}
+        {...settingsLinkProps}
       />
     );
   }

@@ -58,10 +58,13 @@ export async function storeNotifications(
   await applyUnsentReads(transaction, ownerId);
 }
 
-export function applyUnsentReads(transaction: SqlConnection, ownerId: string): Promise<void> {
-  return transaction.runStatement(
+/** Returns the collapse IDs of the notifications that were unread. */
+export async function applyUnsentReads(transaction: SqlConnection, ownerId: string): Promise<Set<string>> {
+  const rows = await transaction.selectRows<{ collapse_id: string }>(
     `UPDATE notifications SET is_read = 1
-     WHERE (owner_id, id) IN (SELECT owner_id, id FROM unsent_notification_reads WHERE owner_id = ?)`,
+     WHERE is_read = 0 AND (owner_id, id) IN (SELECT owner_id, id FROM unsent_notification_reads WHERE owner_id = ?)
+     RETURNING collapse_id`,
     [ownerId],
   );
+  return new Set(rows.map((row) => row.collapse_id));
 }

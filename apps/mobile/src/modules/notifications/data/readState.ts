@@ -9,12 +9,12 @@ const MAX_READ_ID_COUNT = 500;
 
 /** idQuery selects the owner_id and the id of each notification. */
 async function markSelectionRead(context: DataContext, idQuery: string, parameters: SqlValue[]): Promise<void> {
-  await context.writeData(["notifications"], async (transaction) => {
+  const collapseIds = await context.writeData(["notifications"], async (transaction) => {
     await transaction.runStatement(`INSERT OR IGNORE INTO unsent_notification_reads ${idQuery}`, parameters);
-    await applyUnsentReads(transaction, context.ownerId);
+    return applyUnsentReads(transaction, context.ownerId);
   });
   context.requestSync("notifications");
-  await updateTray(context);
+  await updateTray(context, collapseIds);
 }
 
 /** Marks a notification, stored or not, as read, together with the other statuses of its order. */

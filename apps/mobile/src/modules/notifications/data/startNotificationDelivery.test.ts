@@ -123,6 +123,15 @@ test("a status change while the socket is down is shown after the reconnect", as
   expect(bannerTitles).toEqual(["Order confirmed", "Order shipped"]);
 });
 
+test("the socket sends heartbeats after its access token", async () => {
+  const sendMessage = jest.spyOn(device.services.network.WebSocket.prototype, "send");
+
+  subscriptions.push(connectEventSocket(device.context, 1));
+  await waitUntil(() => sendMessage.mock.calls.length >= 2);
+
+  expect(sendMessage.mock.calls.slice(0, 2)).toEqual([[expect.stringContaining("accessToken")], ["heartbeat"]]);
+});
+
 test("the socket refreshes an access token that the server refuses", async () => {
   const { secureStorage } = device.services;
   await writeTokens(secureStorage, user.id, { ...(await readTokens(secureStorage, user.id)), accessToken: "expired" });
@@ -144,7 +153,7 @@ test("a rotated token receives the next push", async () => {
   await server.setOrderStatus(order.id, "confirmed");
   await relay.deliverNextPush();
 
-  expect(relay.deliveredCount).toBe(1);
+  expect(relay.deliveredPushes).toHaveLength(1);
 });
 
 test("after the permission is revoked, the sync shows what the gateway would have sent", async () => {

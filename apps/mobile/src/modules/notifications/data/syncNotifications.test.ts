@@ -116,6 +116,25 @@ describe("with a push in the tray", () => {
     expect(device.services.push.tray.size).toBe(1);
   });
 
+  test("opening another notification before the sync keeps it", async () => {
+    device.services.network.setMode("offline");
+
+    await markNotificationRead(device.context, { id: randomUUID(), userId: user.id, kind: "news" });
+
+    expect(device.services.push.tray.size).toBe(1);
+    expect(device.services.push.badgeCount).toBe(1);
+  });
+
+  test("reading it offline clears the tray and the badge", async () => {
+    await syncInbox();
+    device.services.network.setMode("offline");
+
+    await markAllNotificationsRead(device.context);
+
+    expect(device.services.push.tray.size).toBe(0);
+    expect(device.services.push.badgeCount).toBe(0);
+  });
+
   test("reading it on another device clears the tray and the badge", async () => {
     await user.api.POST("/notifications/read", { body: { ids: [(await fetchServerInbox()).at(-1).id] } });
 

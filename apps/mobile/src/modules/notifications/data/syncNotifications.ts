@@ -18,7 +18,7 @@ export async function syncNotifications(context: DataContext): Promise<void> {
 
   const installationId = await getInstallationId(context);
   const isFirstSync = !(await storedHasSynced.readValue(database, ownerId));
-  let hasChanges = false;
+  const changedCollapseIds = new Set<string>();
   await pullChangeFeed(context, {
     topic: "notifications",
     async fetchPage(cursor) {
@@ -30,10 +30,10 @@ export async function syncNotifications(context: DataContext): Promise<void> {
     async storeItems(transaction, notifications) {
       // The first sync returns the user's history, which must not be replayed.
       await storeNotifications(transaction, ownerId, notifications, { isShown: isFirstSync });
-      hasChanges = true;
+      for (const { collapseId } of notifications) changedCollapseIds.add(collapseId);
     },
   });
 
   if (isFirstSync) await context.writeData([], (transaction) => storedHasSynced.writeValue(transaction, ownerId, true));
-  if (hasChanges) await updateTray(context);
+  if (changedCollapseIds.size > 0) await updateTray(context, changedCollapseIds);
 }

@@ -8,11 +8,10 @@ import PackageSearch from "lucide-react-native/icons/package-search";
 import { CardList } from "../../../components/CardList";
 import { ErrorState } from "../../../components/ErrorState";
 import { useOpenTab } from "../../../navigation/useAppNavigation";
-import { useLocalQuery } from "../../../runtime/useLocalQuery";
 import { usePullToRefresh } from "../../../runtime/usePullToRefresh";
 import { useDataContext, useIsOnline, useSyncStatus } from "../../../runtime/useRuntime";
 import type { Order } from "../data/orders";
-import { hasSyncedOrders } from "../data/syncOrders";
+import { useHasSyncedOrders } from "../hooks/useOrders";
 import { OrderRow } from "./OrderRow";
 
 interface OrderListProps {
@@ -28,7 +27,7 @@ function EmptyOrderList({ isFiltered }: { isFiltered: boolean }) {
   const openTab = useOpenTab();
   const { requestSync } = useDataContext();
   const syncError = useSyncStatus("orders").error;
-  const isSynced = useLocalQuery({ key: ["hasSyncedOrders"], topics: ["orders"], readData: hasSyncedOrders }).data;
+  const isSynced = useHasSyncedOrders();
 
   if (!isSynced)
     return syncError ? <ErrorState error={syncError} onRetry={() => requestSync("orders")} /> : <ListSkeleton />;

@@ -11,6 +11,7 @@ import { logUnexpectedError } from "../../notifications/lib/logUnexpectedError";
 import { requestOwnerSyncs } from "./syncTasks";
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+const HEARTBEAT_INTERVAL_MS = 25_000;
 
 const SYNC_NAMES_BY_EVENT: Partial<Record<Schemas["SocketMessage"]["type"], SyncName>> = {
   account_changed: "account",
@@ -31,7 +32,7 @@ function handleMessage(context: DataContext, message: Schemas["SocketMessage"]):
 }
 
 /** Keeps a WebSocket to the API open and syncs whatever it reports as changed. */
-export function connectEventSocket(context: DataContext): Unsubscribe {
+export function connectEventSocket(context: DataContext, heartbeatIntervalMs = HEARTBEAT_INTERVAL_MS): Unsubscribe {
   const { apiUrl, network, secureStorage } = context.services;
   const socket = new ReconnectingWebSocket(`${apiUrl.replace(/^http/, "ws")}/socket`, [], {
     WebSocket: network.WebSocket,
@@ -40,18 +41,31 @@ export function connectEventSocket(context: DataContext): Unsubscribe {
     connectionTimeout: 8000,
     maxEnqueuedMessages: 0,
   });
+  let hasSentAccessToken = false;
 
   async function sendAccessToken(): Promise<void> {
     const tokens = await readTokens(secureStorage, context.ownerId);
     const message: Schemas["SocketAuthentication"] = { accessToken: tokens?.accessToken ?? "" };
     socket.send(JSON.stringify(message));
+    hasSentAccessToken = true;
   }
 
-  socket.onopen = () => void sendAccessToken().catch(console.warn);
+  // If the server closes the connection while the phone has no signal, only a write makes the phone notice.
+  const heartbeatTimer = setInterval(() => {
+    if (hasSentAccessToken) socket.send("heartbeat");
+  }, heartbeatIntervalMs);
+
+  socket.onopen = () => {
+    hasSentAccessToken = false;
+    sendAccessToken().catch(console.warn);
+  };
   socket.onmessage = (event) => handleMessage(context, JSON.parse(event.data as string) as Schemas["SocketMessage"]);
   socket.onclose = (event) => {
     // The account request refreshes an expired access token, or ends the session.
     if (event.code === UNAUTHORIZED_CLOSE_CODE) context.requestSync("account");
   };
-  return () => socket.close();
+  return () => {
+    clearInterval(heartbeatTimer);
+    socket.close();
+  };
 }

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from luxkontor.accounts.dependencies import CurrentUser
+from luxkontor.accounts.rate_limits import ClientRateLimiter, RateLimit
 from luxkontor.change_feed import ChangePage, PageSizeQuery, read_change_page
 from luxkontor.cursors import CursorQuery
 from luxkontor.database import DatabaseSession
@@ -15,6 +16,8 @@ from luxkontor.notifications.schemas import (
     SyncedNotification,
 )
 from luxkontor.notifications.service import create_notifications, mark_notifications_read, translate_notification
+
+TEST_NOTIFICATION_LIMIT = RateLimit(name="test_notification")
 
 router = APIRouter()
 
@@ -44,8 +47,9 @@ async def update_read_state(session: DatabaseSession, user: CurrentUser, body: R
 
 
 @router.post("/notifications/test", status_code=204)
-async def send_test_notification(session: DatabaseSession, user: CurrentUser) -> None:
+async def send_test_notification(session: DatabaseSession, user: CurrentUser, rate_limiter: ClientRateLimiter) -> None:
     """Send the user a notification of the kind news on all channels, even if the switch for news is off."""
+    await rate_limiter.record_user_action(session, TEST_NOTIFICATION_LIMIT, user.email)
     await create_notifications(
         session,
         user_ids=[user.id],

@@ -1,0 +1,35 @@
+import { useTranslation } from "@luxkontor/i18n";
+import { HintCard } from "@luxkontor/ui";
+import Bell from "lucide-react-native/icons/bell";
+
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { NotificationRow } from "../../notifications/components/NotificationRow";
+import { useNotifications } from "../../notifications/hooks/useNotifications";
+import { useOpenNotification } from "../../notifications/hooks/useOpenNotification";
+import { RECENT_ITEM_COUNT, RecentSection } from "./RecentSection";
+
+export function RecentNotifications() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openNotification = useOpenNotification();
+  const notificationsQuery = useNotifications(RECENT_ITEM_COUNT);
+  return (
+    <RecentSection
+      title={t("notifications.title")}
+      showAllLabel={t("dashboard.allNotifications")}
+      onShowAll={() => navigation.navigate("Notifications")}
+      query={notificationsQuery}
+      renderRow={(item) => (
+        <NotificationRow key={item.id} notification={item} showsDay onPress={() => openNotification(item)} />
+      )}
+      emptyState={
+        <HintCard
+          icon={Bell}
+          tone="neutral"
+          title={t("notifications.emptyTitle")}
+          message={t("notifications.emptyMessage")}
+        />
+      }
+    />
+  );
+}
