@@ -48,12 +48,30 @@ test("scanner", async ({ app, camera, page }) => {
   await captureScreen(page, "scan-recent");
 });
 
+test("scanner of a project room", async ({ app, camera, page }) => {
+  const { t } = app;
+  await app.launchApp({ path: "projects" });
+  await app.pressControl(t("projects.newProject"));
+  await app.getControl(t("projects.field_name"), "textbox").fill("Verwaltung Nord, Bauabschnitt 2");
+  await app.pressControl(t("common.save"));
+  await app.pressControl(t("projects.addProduct"));
+  await app.getControl(t("projects.optionalRoom"), "textbox").fill("Foyer");
+  await app.pressControl(t("projects.scanLabels"));
+
+  camera.showLabel({ symbology: "itf14", text: DOWNLIGHT.cartonGtin, caption: `6 × ${DOWNLIGHT.articleNo}` });
+  await expect(app.getText(t("scanner.carton", { quantity: 6 }))).toBeVisible();
+  await captureScreen(page, "scan-project");
+});
+
 test("scanner without a camera", async ({ app, page }) => {
   const { t } = app;
+  // Chromium denies every permission that is missing from a granted list.
+  await page.context().clearPermissions();
   await app.launchApp({ path: "scan" });
   await expect(app.getText(t("scanner.undeterminedMessage"))).toBeVisible();
   await captureScreen(page, "scan-permission");
 
+  await page.context().grantPermissions([]);
   await app.pressControl(t("scanner.allowCamera"));
   await expect(app.getText(t("scanner.deniedTitle"))).toBeVisible();
   await app.getControl(t("scanner.codeLabel"), "textbox").fill("2000001500018");

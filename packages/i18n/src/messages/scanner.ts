@@ -8,8 +8,8 @@ export const scanner = {
   enterCode: { de: "Code eingeben", en: "Enter code" },
   singleHintTitle: { de: "Etikett in den Rahmen halten", en: "Hold a label in the frame" },
   singleHint: {
-    de: "Barcode, QR-Code oder EU-Energielabel, auch offline",
-    en: "Barcode, QR code or EU energy label, offline too",
+    de: "Barcode, QR-Code oder EU-Energielabel",
+    en: "Barcode, QR code or EU energy label",
   },
   batchHintTitle: { de: "Karton für Karton scannen", en: "Scan one carton after another" },
   batchHint: { de: "Jeder Treffer kommt auf Ihre Liste.", en: "Each match is added to your list." },
@@ -50,8 +50,8 @@ export const scanner = {
     en: "This code is not in the catalog. Enter the number from the label.",
   },
   pendingMessage: {
-    de: "Der Katalog ist gerade offline. Wir suchen den Code nach dem nächsten Abgleich erneut.",
-    en: "The catalog is offline right now. We will look for this code again after the next sync.",
+    de: "Keine Verbindung zum Server. Wir suchen den Code nach dem nächsten Abgleich erneut.",
+    en: "The server cannot be reached. We will look for this code again after the next sync.",
   },
   editCode: { de: "Code bearbeiten", en: "Edit code" },
 

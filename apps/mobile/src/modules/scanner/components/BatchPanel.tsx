@@ -28,21 +28,22 @@ export function BatchPanel({ collector, isBatchMode, placeholder, onReview }: Ba
   else if (hit && !hit.variant.isActive) content = <DiscontinuedHit hit={hit} collector={collector} />;
   else if (hit && hitLine) content = <AddedHit hit={hit} line={hitLine} collector={collector} />;
 
-  if (!content && lines.length === 0) return null;
+  const reviewButton = batch && lines.length > 0 && (
+    <Button
+      variant={isBatchMode ? "primary" : "secondary"}
+      label={t("scanner.review", { count: lines.length, total: formatMoney(batch.netCents) })}
+      onPress={() => {
+        // The review can change the quantity to which an undo would return.
+        collector.clearLastHit();
+        onReview();
+      }}
+    />
+  );
+  if (!content) return reviewButton;
   return (
     <Card gap={12}>
       {content}
-      {batch && lines.length > 0 && (
-        <Button
-          variant={isBatchMode ? "primary" : "secondary"}
-          label={t("scanner.review", { count: lines.length, total: formatMoney(batch.netCents) })}
-          onPress={() => {
-            // The review can change the quantity to which an undo would return.
-            collector.clearLastHit();
-            onReview();
-          }}
-        />
-      )}
+      {reviewButton}
     </Card>
   );
 }

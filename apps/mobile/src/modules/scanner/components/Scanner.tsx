@@ -44,7 +44,9 @@ export function Scanner({ header, isBatchMode, target }: ScannerProps) {
         {status === "granted" && (
           <CameraLayout header={header} flow={flow} isRunning={isVisible} onCameraError={reportError}>
             {foundLaterNotice}
-            <BatchPanel {...batchPanelProps} placeholder={<ScanHint isBatchMode={isBatchMode} />} />
+            {sheetName === null && (
+              <BatchPanel {...batchPanelProps} placeholder={<ScanHint isBatchMode={isBatchMode} />} />
+            )}
           </CameraLayout>
         )}
         {status !== "granted" && status !== null && (
