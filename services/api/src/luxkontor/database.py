@@ -7,16 +7,28 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+from asyncpg import InsufficientResourcesError, OperatorInterventionError, PostgresConnectionError
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, make_url, text
+from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, event, make_url, text
+from sqlalchemy.exc import DBAPIError, DisconnectionError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.pool import ConnectionPoolEntry
 
 CONNECT_TIMEOUT_SECONDS = 5
 # JIT compilation takes longer than any statement of this application.
 SERVER_SETTINGS = {"timezone": "UTC", "jit": "off"}
 ADVISORY_LOCK_STATEMENT = text("SELECT pg_advisory_xact_lock(hashtextextended(:lock_name, 0))")
+# The errors of a server that is unreachable, starting, stopping or overloaded.
+CONNECTION_ERRORS = (
+    OSError,
+    InsufficientResourcesError,
+    OperatorInterventionError,
+    PoolTimeoutError,
+    PostgresConnectionError,
+)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -49,8 +61,21 @@ class Base(DeclarativeBase):
     }
 
 
+def is_connection_error(error: Exception) -> bool:
+    """Return True if the operation that raised error can succeed unchanged at a later time."""
+    if isinstance(error, DBAPIError):
+        return error.connection_invalidated or isinstance(error.driver_exception, CONNECTION_ERRORS)
+    return isinstance(error, CONNECTION_ERRORS)
+
+
+def _reject_closed_connection(connection: object, entry: ConnectionPoolEntry, proxy: object) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed. Unlike pool_pre_ping, this needs no round trip."""
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise DisconnectionError("PostgreSQL closed the connection while it was in the pool")
+
+
 def create_engine(database_url: str, *, pool_size: int = 10) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=pool_size,
         max_overflow=0,
@@ -58,6 +83,8 @@ def create_engine(database_url: str, *, pool_size: int = 10) -> AsyncEngine:
         hide_parameters=True,
         connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": SERVER_SETTINGS},
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -4,27 +4,18 @@ from collections.abc import Mapping
 from typing import Any
 
 import structlog
-from asyncpg import InterfaceError, OperatorInterventionError, PostgresConnectionError, TooManyConnectionsError
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from luxkontor.database import CONNECTION_ERRORS, is_connection_error
 from luxkontor.errors import ApiError
 from luxkontor.pages.rendering import render_page
 from luxkontor.schemas import ApiModel
 
 MAX_REPORTED_FIELD_COUNT = 20
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
-CONNECTION_ERRORS = (
-    OSError,
-    InterfaceError,
-    OperatorInterventionError,
-    PoolTimeoutError,
-    PostgresConnectionError,
-    TooManyConnectionsError,
-)
 
 logger = structlog.get_logger()
 
@@ -48,7 +39,8 @@ def create_error_response(
 
 
 async def handle_connection_error(request: Request, error: Exception) -> Response:
-    logger.error("dependency_unavailable", exc_info=error)
+    # During an outage every request fails, and formatting a stack would take longer than the request.
+    logger.error("dependency_unavailable", error_type=type(error).__name__, errno=getattr(error, "errno", None))
     message = "the database or the file storage is unavailable; retry the request"
     return create_error_response(request, 503, ErrorDetail(code="service_unavailable", message=message))
 
@@ -77,7 +69,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(DBAPIError)
     async def handle_database_error(request: Request, error: DBAPIError) -> Response:
-        if not error.connection_invalidated:
+        if not is_connection_error(error):
             raise error
         return await handle_connection_error(request, error)
 

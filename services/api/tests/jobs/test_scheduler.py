@@ -45,3 +45,15 @@ async def test_shutdown_cancels_running_task_without_error_log(caplog):
 
     assert run.done()
     assert caplog.records == []
+
+
+async def test_unexpected_error_is_logged_with_its_stack(caplog):
+    results = asyncio.Queue()
+
+    async def fail_run():
+        results.put_nowait("started")
+        raise ValueError
+
+    await collect_results([PeriodicTask(fail_run, 0.01)], results, 2)
+
+    assert caplog.records[0].exc_info[0] is ValueError

@@ -5,6 +5,7 @@ from uuid import UUID
 import structlog
 from pydantic import BaseModel
 from sqlalchemy import delete, func, select, text, update
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.database import SessionFactory
@@ -55,7 +56,10 @@ async def _run_job(session: AsyncSession, job: Job, handle_job: JobHandler) -> N
     try:
         async with session.begin_nested():
             await handle_job(session, job)
-    except Exception:
+    except Exception as error:
+        # The transaction has ended with its connection, so the job is due again and no attempt can be recorded.
+        if isinstance(error, DBAPIError) and error.connection_invalidated:
+            raise
         logger.exception("job_failed", job_id=job_id, kind=kind, attempt_count=attempt_count)
         if attempt_count < MAX_ATTEMPT_COUNT:
             run_at = func.clock_timestamp() + get_retry_delay(attempt_count)

@@ -1,13 +1,15 @@
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable
-from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC
 
+import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from luxkontor.database import get_current_time
+from luxkontor.database import get_current_time, is_connection_error
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -26,9 +28,16 @@ async def run_periodic_tasks(tasks: list[PeriodicTask]) -> None:
         run = asyncio.ensure_future(task.function())
         active_runs.add(run)
         run.add_done_callback(active_runs.discard)
-        # APScheduler would log the cancellation at shutdown as a failed run.
-        with suppress(asyncio.CancelledError):
+        try:
             await run
+        except asyncio.CancelledError:
+            # APScheduler would log the cancellation at shutdown as a failed run.
+            return
+        except Exception as error:
+            if not is_connection_error(error):
+                raise
+            # APScheduler would log a stack for each task and interval of the outage.
+            logger.error("dependency_unavailable", error_type=type(error).__name__)
 
     # APScheduler warns about every run that it skips because the previous one is still working.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)

@@ -7,9 +7,8 @@ from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 
 from luxkontor.accounts.login_sessions import Login, authenticate_access_token
-from luxkontor.database import DatabaseSessionFactory, SessionFactory
+from luxkontor.database import CONNECTION_ERRORS, DatabaseSessionFactory, SessionFactory
 from luxkontor.dependencies import AppSettings
-from luxkontor.error_handlers import CONNECTION_ERRORS
 from luxkontor.errors import UnauthorizedError
 from luxkontor.notifications.event_stream import stream_login_events
 from luxkontor.notifications.socket_schemas import SocketAuthentication
