@@ -1,4 +1,4 @@
-"""Hypothesis strategies that follow a JSON schema, with some values replaced by malformed ones."""
+"""Hypothesis strategies that follow a JSON schema, and the mutation of their results with malformed values."""
 
 from hypothesis import strategies as st
 
@@ -13,27 +13,33 @@ MALFORMED_VALUES = st.sampled_from(
 )
 
 
-def mix_in_malformed_values(valid_values):
-    """Most values stay valid, so that a request often passes validation and reaches the database."""
-    return st.integers(0, 6).flatmap(lambda index: MALFORMED_VALUES if index == 6 else valid_values)
+def draw_mutations(data, container):
+    """Yield one copy of container per nested value, with only that value malformed.
+
+    With several malformed values, the rejection of one would hide how the route handles the others.
+    """
+    if not isinstance(container, dict | list):
+        return
+    for key in container if isinstance(container, dict) else range(len(container)):
+        for replacement in [data.draw(MALFORMED_VALUES, label=str(key)), *draw_mutations(data, container[key])]:
+            mutation = container.copy()
+            mutation[key] = replacement
+            yield mutation
 
 
 class SchemaStrategies:
     def __init__(self, component_schemas, known_values):
-        """known_values maps a property name, or "uuid", to values that exist in the database."""
+        """known_values maps a property name, or "uuid", to values that the server accepts."""
         self.component_schemas = component_schemas
         self.known_values = known_values
 
     def create_strategy(self, schema, name=None):
         if name in self.known_values:
-            return mix_in_malformed_values(st.sampled_from(self.known_values[name]))
-        return mix_in_malformed_values(self.create_valid_strategy(schema))
-
-    def create_valid_strategy(self, schema):
+            return st.sampled_from(self.known_values[name])
         if "$ref" in schema:
-            return self.create_valid_strategy(self.component_schemas[schema["$ref"].split("/")[-1]])
+            return self.create_strategy(self.component_schemas[schema["$ref"].split("/")[-1]])
         if alternatives := schema.get("anyOf") or schema.get("oneOf"):
-            return st.one_of([self.create_valid_strategy(alternative) for alternative in alternatives])
+            return st.one_of([self.create_strategy(alternative) for alternative in alternatives])
         if "const" in schema or "enum" in schema:
             return st.sampled_from(schema.get("enum") or [schema["const"]])
 
@@ -41,7 +47,7 @@ class SchemaStrategies:
             case "object":
                 return self.create_object_strategy(schema)
             case "array":
-                return st.lists(self.create_strategy(schema["items"]), min_size=schema.get("minItems", 0), max_size=2)
+                return st.lists(self.create_strategy(schema["items"]), min_size=1, max_size=2)
             case "string":
                 return self.create_string_strategy(schema)
             case "integer" | "number":
@@ -52,13 +58,15 @@ class SchemaStrategies:
 
     def create_object_strategy(self, schema):
         properties = {name: self.create_strategy(item, name) for name, item in schema.get("properties", {}).items()}
-        required = {name: properties.pop(name) for name in schema.get("required", [])}
+        # A page with an optional token rejects every request that has none.
+        required_names = [name for name in properties if name in schema.get("required", []) or name == "token"]
+        required = {name: properties.pop(name) for name in required_names}
         return st.fixed_dictionaries(required, optional=properties)
 
     def create_string_strategy(self, schema):
         match schema.get("format"):
             case "uuid":
-                return st.sampled_from(self.known_values["uuid"]) | st.uuids().map(str)
+                return st.uuids().map(str) | st.sampled_from(self.known_values["uuid"])
             case "date":
                 return st.dates().map(str)
             case "date-time":
