@@ -13,6 +13,8 @@ export interface TemporaryServerOptions {
   worker?: boolean;
   /** Origin of a browser preview to which the sign-in page may redirect. */
   previewUrl?: string;
+  /** The PostgreSQL server on which to create the database, in place of DATABASE_URL. */
+  postgresUrl?: string;
 }
 
 interface ServerAddress {
@@ -28,14 +30,19 @@ export interface TemporaryServer extends ServerAddress {
 
 /** Starts the real server with the development fakes, on a database and a port of its own. */
 export async function startTemporaryServer(options: TemporaryServerOptions = {}): Promise<TemporaryServer> {
-  const { seed = true, worker = true, productCount, previewUrl } = options;
+  const { seed = true, worker = true, productCount, previewUrl, postgresUrl = process.env.DATABASE_URL } = options;
   const flags = [seed ? "--seed" : "--no-seed", worker ? "--worker" : "--no-worker"];
   if (productCount !== undefined) flags.push(`--product-count=${productCount}`);
   const redirectUris = ["luxkontor://auth", ...(previewUrl ? [`${previewUrl}/auth`] : [])];
 
   const child = spawn(PYTHON_PATH, ["-m", "dev.server", "start-temporary-server", ...flags], {
     cwd: REPOSITORY_DIRECTORY,
-    env: { ...process.env, PUBLIC_URL: "", AUTH_REDIRECT_URIS: JSON.stringify(redirectUris) },
+    env: {
+      ...process.env,
+      DATABASE_URL: postgresUrl,
+      PUBLIC_URL: "",
+      AUTH_REDIRECT_URIS: JSON.stringify(redirectUris),
+    },
     stdio: ["pipe", "pipe", "inherit"],
   });
   const exited = once(child, "exit");
