@@ -1,5 +1,5 @@
 import { LanguageContext } from "@luxkontor/i18n";
-import { FONT_SOURCES, ThemeProvider } from "@luxkontor/ui";
+import { FONT_SOURCES, ThemeProvider, ToastProvider } from "@luxkontor/ui";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
@@ -34,7 +34,9 @@ function RuntimeLoader({ services }: AppProps) {
     <RuntimeContext value={result.runtime}>
       <QueryClientProvider client={result.runtime.queryClient}>
         <SettingsProvider>
-          <AppShell />
+          <ToastProvider>
+            <AppShell />
+          </ToastProvider>
         </SettingsProvider>
       </QueryClientProvider>
     </RuntimeContext>

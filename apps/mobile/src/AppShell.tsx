@@ -1,4 +1,4 @@
-import { ToastProvider, ToastViewport, YStack } from "@luxkontor/ui";
+import { ToastViewport, YStack } from "@luxkontor/ui";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { KeyboardAvoidingView } from "react-native";
@@ -8,6 +8,7 @@ import { OnboardingScreen } from "./modules/onboarding/screens/OnboardingScreen"
 import { SignInLinkHandler } from "./modules/session/components/SignInLinkHandler";
 import { useSettings } from "./modules/settings/hooks/useSettings";
 import { useAutomaticSync } from "./modules/sync/hooks/useAutomaticSync";
+import { useStorageFullNotice } from "./modules/sync/hooks/useStorageFullNotice";
 import { AppNavigation } from "./navigation/AppNavigation";
 import { useServices } from "./runtime/useRuntime";
 
@@ -17,10 +18,11 @@ export function AppShell() {
   const insets = useSafeAreaInsets();
 
   useAutomaticSync();
+  useStorageFullNotice();
   useEffect(() => lifecycle.hideSplashScreen(), [lifecycle]);
 
   return (
-    <ToastProvider>
+    <>
       <StatusBar style="auto" />
       <SignInLinkHandler />
       <YStack flex={1} paddingLeft={insets.left} paddingRight={insets.right} backgroundColor="background">
@@ -32,6 +34,6 @@ export function AppShell() {
           </YStack>
         </KeyboardAvoidingView>
       </YStack>
-    </ToastProvider>
+    </>
   );
 }

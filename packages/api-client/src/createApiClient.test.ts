@@ -41,6 +41,16 @@ test("the HTML page of a captive portal is a network error", async () => {
   });
 });
 
+test.each([
+  [302, '{"captive": true}'],
+  [502, "<html></html>"],
+])("status %i with the JSON content type and the body %s is a network error", async (status, body) => {
+  const fetch = async () => new Response(body, { status, headers: { "Content-Type": "application/json" } });
+  const api = createApiClient({ baseUrl: BASE_URL, fetch });
+
+  await expect(api.GET("/health")).rejects.toMatchObject({ code: "unexpected_response" });
+});
+
 test("the signal aborts a request in flight", async () => {
   const controller = new AbortController();
   const api = createApiClient({ baseUrl: BASE_URL, signal: controller.signal, fetch: waitForAbort });

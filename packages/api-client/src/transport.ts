@@ -46,8 +46,15 @@ async function receiveResponse(request: TransportRequest, options: TransportOpti
   let response: Response;
   let text: string;
   try {
-    const { method, body } = request;
-    response = await fetch(request.url, { method, headers, body, credentials: "omit", signal: controller.signal });
+    response = await fetch(request.url, {
+      method: request.method,
+      headers,
+      body: request.body,
+      credentials: "omit",
+      // Following a redirect would send the body, which can hold a refresh token, to another host.
+      redirect: "manual",
+      signal: controller.signal,
+    });
     text = await response.text();
   } catch (cause) {
     if (signal?.aborted) throw new NetworkError("aborted", `${description} was aborted`);
@@ -66,9 +73,13 @@ async function receiveResponse(request: TransportRequest, options: TransportOpti
 }
 
 function createResponseError({ status, text }: ReceivedResponse): Error {
-  const { error } = JSON.parse(text) as Partial<Schemas["ErrorResponse"]>;
-  if (error?.code) return new ApiError(status, error);
-  return new NetworkError("unexpected_response", `response with status ${status} has no error code`);
+  const message = `response with status ${status} has no error code`;
+  try {
+    const { error } = JSON.parse(text) as Partial<Schemas["ErrorResponse"]>;
+    return error?.code ? new ApiError(status, error) : new NetworkError("unexpected_response", message);
+  } catch (cause) {
+    return new NetworkError("unexpected_response", message, { cause });
+  }
 }
 
 export function createTransport(options: TransportOptions): Transport {
@@ -81,7 +92,7 @@ export function createTransport(options: TransportOptions): Transport {
       throw error;
     }
     options.onReachabilityChange?.(true);
-    if (response.status >= 400) throw createResponseError(response);
+    if (response.status >= 300) throw createResponseError(response);
     return new Response(response.text || null, { status: response.status });
   };
 }

@@ -14,6 +14,7 @@ import { expoNetworkService } from "./network/expoNetworkService";
 import { createExpoPushService } from "./push/expoPushService";
 import { expoSecureStorage } from "./secureStorage/expoSecureStorage";
 import { openExpoDatabase } from "./sql/expoSqlDatabase";
+import { addStorageErrorDetection } from "./storage/expoStorageErrors";
 
 export function createExpoServices(): AppServices {
   return {
@@ -23,7 +24,7 @@ export function createExpoServices(): AppServices {
     camera: expoCameraService,
     crypto: expoCryptoService,
     device: readExpoDeviceInfo(),
-    files: expoFileService,
+    files: addStorageErrorDetection(expoFileService),
     haptics: expoHapticsService,
     lifecycle: createExpoLifecycleService(),
     links: expoLinkService,

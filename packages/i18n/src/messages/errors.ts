@@ -31,6 +31,10 @@ export const errors = {
     de: "Der Gerätespeicher ist voll. Bitte geben Sie Speicher frei und versuchen Sie es noch einmal.",
     en: "This device's storage is full. Please free up space and try again.",
   },
+  syncStorageFull: {
+    de: "Die Synchronisierung pausiert, weil der Gerätespeicher voll ist. Bitte geben Sie Speicher frei.",
+    en: "Syncing is paused because this device's storage is full. Please free up space.",
+  },
   project_name_required: { de: "Bitte geben Sie einen Namen ein.", en: "Please enter a name." },
   project_name_taken: {
     de: "Sie haben bereits ein Projekt mit diesem Namen.",

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
+import { rethrowStorageError } from "../storage/expoStorageErrors";
 import { createSqlDatabase, type SqlDatabase } from "./SqlDatabase";
 
 let sharedDatabase: Promise<SqlDatabase> | undefined;
@@ -11,15 +12,15 @@ async function connectDatabase(): Promise<SqlDatabase> {
   return createSqlDatabase({
     selectRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
     async runStatement(sql, parameters = []) {
-      await database.runAsync(sql, parameters);
+      await database.runAsync(sql, parameters).catch(rethrowStorageError);
     },
-    runScript: (sql) => database.execAsync(sql),
+    runScript: (sql) => database.execAsync(sql).catch(rethrowStorageError),
   });
 }
 
 /** The app and its background task can run in one process, where they must share the connection and its mutex. */
 export async function openExpoDatabase(): Promise<SqlDatabase> {
-  sharedDatabase ??= connectDatabase();
+  sharedDatabase ??= connectDatabase().catch(rethrowStorageError);
   try {
     return await sharedDatabase;
   } catch (error) {
