@@ -88,7 +88,7 @@ body:has(:popover-open) { pointer-events: none; }
 .thumbnail { display: grid; flex: none; place-items: center; width: 48px; height: 48px; border-radius: 12px; background: var(--surface-muted); color: var(--text-muted); object-fit: contain; }
 .gallery { display: grid; grid-template-columns: repeat(auto-fill, minmax(9rem, 1fr)); gap: 16px; padding: 0; list-style: none; }
 .gallery img { display: block; width: 100%; aspect-ratio: 1; border: 1px solid var(--border); border-radius: 12px; background: var(--surface-muted); object-fit: contain; }
-.gallery .row { gap: 4px; margin-top: 8px; }
+.gallery .row { justify-content: start; gap: 4px; margin-top: 8px; }
 .news-text { align-items: start; padding: 12px; border-radius: 12px; background: var(--background); }
 .secret { padding: 12px; border-radius: 8px; background: var(--surface); color: var(--text); word-break: break-all; user-select: all; }
 
