@@ -52,7 +52,29 @@ test("cart and checkout", async ({ app, page }) => {
 
   await page.unroute("**/checkout");
   await expect(app.getText(t("checkout.placedTitle"))).toBeVisible();
+  await app.pressControl(t("notifications.dismissBanner"));
   await captureScreen(page, "checkout-confirmation");
+});
+
+test("offline cart and payment", async ({ app, context, page, server }) => {
+  const { t } = app;
+  await fillCart(app, ["DL-150-830-WH 3", "PN-625-840-WH 2"]);
+  await context.setOffline(true);
+  await expect(app.getText(t("cart.blocker_offline"))).toBeVisible();
+  await captureScreen(page, "cart-offline");
+
+  await context.setOffline(false);
+  await app.pressControl(t("cart.checkout"));
+  await app.pressControl(new RegExp(`^${t("checkout.method_online")}`), "radio");
+  await (await app.openPopup(t("checkout.placeOrder"))).close();
+  await expect(app.getControl(t("orders.resumePayment"))).toBeEnabled();
+  await captureScreen(page, "checkout-payment-pending");
+
+  const { items: orders } = await readBody(user.api.GET("/orders"));
+  await server.requestJson(`/dev/orders/${orders[0].id}/expire`, {});
+  await app.pressControl(t("notifications.dismissBanner"));
+  await expect(app.getText(t("checkout.paymentFailedTitle"))).toBeVisible();
+  await captureScreen(page, "checkout-payment-failed");
 });
 
 test("quick order", async ({ app, page }) => {

@@ -1,4 +1,5 @@
 import { captureScreen } from "../support/captureScreen";
+import { fillCart } from "../support/fillCart";
 import { expect, test } from "../support/fixtures";
 
 test("orders", async ({ app, page }) => {
@@ -30,4 +31,17 @@ test("unpaid order", async ({ app, page, server }) => {
 
   await app.getText(t("orders.payment_online")).scrollIntoViewIfNeeded();
   await captureScreen(page, "order-facts");
+});
+
+test("pending user", async ({ app, page, server }) => {
+  const { t } = app;
+  const user = await server.createUser("pending", { language: app.language });
+  await app.launchApp({ email: user.email, path: "cart" });
+  await fillCart(app, ["DL-150-830-WH 3"]);
+  await expect(app.getText(t("cart.blocker_pending"))).toBeVisible();
+  await captureScreen(page, "cart-pending");
+
+  await app.openPath("orders");
+  await expect(app.getText(t("orders.emptyTitle"))).toBeVisible();
+  await captureScreen(page, "orders-empty");
 });

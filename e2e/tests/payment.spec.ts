@@ -40,5 +40,6 @@ test("an abandoned payment can be resumed from the order", async ({ app }) => {
   await submitTestPage(await app.openPopup("Continue payment"), "Pay");
 
   await expect(app.getControl("Reorder")).toBeVisible();
-  await expect(app.getText("Cancelled")).toBeHidden();
+  await expect(app.getText("Ordered")).toBeVisible();
+  await expect(app.getText(/Cancelled|Payment pending/)).toBeHidden();
 });

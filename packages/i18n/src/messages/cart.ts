@@ -35,6 +35,12 @@ export const cart = {
   replaceWith: { de: "Durch {{articleNo}} ersetzen", en: "Replace with {{articleNo}}" },
   changeVariant: { de: "Variante ändern", en: "Change variant" },
   clear: { de: "Warenkorb leeren", en: "Empty the cart" },
+  clearTitle: { de: "Warenkorb leeren?", en: "Empty the cart?" },
+  clearMessage: {
+    de: "Alle Positionen werden entfernt, auch auf Ihren anderen Geräten.",
+    en: "All items are removed, also on your other devices.",
+  },
+  clearConfirm: { de: "Alle Positionen entfernen", en: "Remove all items" },
   emptyTitle: { de: "Ihr Warenkorb ist leer", en: "Your cart is empty" },
   emptyMessage: {
     de: "Wählen Sie Produkte im Katalog, scannen Sie ein Etikett oder fügen Sie eine Liste ein.",
@@ -105,7 +111,7 @@ export const cart = {
   checkList: { de: "Liste prüfen", en: "Check list" },
   editList: { de: "Ändern", en: "Edit" },
   addMatches: {
-    de: { one: "1 Position hinzufügen", other: "{{count}} Positionen hinzufügen" },
+    de: { one: "1 Artikel hinzufügen", other: "{{count}} Artikel hinzufügen" },
     en: { one: "Add 1 item", other: "Add {{count}} items" },
   },
   matchCount: {

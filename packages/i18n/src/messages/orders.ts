@@ -11,6 +11,7 @@ export const orders = {
   status_shipped: { de: "Versendet", en: "Shipped" },
   status_delivered: { de: "Zugestellt", en: "Delivered" },
   status_cancelled: { de: "Storniert", en: "Cancelled" },
+  stepOrdered: { de: "Bestellt", en: "Ordered" },
   trackShipment: { de: "Sendung verfolgen", en: "Track shipment" },
   reorder: { de: "Erneut bestellen", en: "Reorder" },
   emptyTitle: { de: "Noch keine Bestellungen", en: "No orders yet" },
@@ -21,6 +22,7 @@ export const orders = {
   openCatalog: { de: "Zum Katalog", en: "Open catalog" },
   noMatchTitle: { de: "Keine passende Bestellung", en: "No matching order" },
   noMatchMessage: { de: "Ändern Sie die Suche oder den Status.", en: "Change the search or the status." },
+  resetFilter: { de: "Alle Bestellungen anzeigen", en: "Show all orders" },
   notFoundTitle: { de: "Bestellung nicht gefunden", en: "Order not found" },
   notFoundMessage: {
     de: "Diese Bestellung gehört nicht zu Ihrer Firma.",

@@ -1,5 +1,5 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { IconButton, Section } from "@luxkontor/ui";
+import { ConfirmSheet, IconButton, Section } from "@luxkontor/ui";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import ListX from "lucide-react-native/icons/list-x";
 import { useState } from "react";
@@ -32,6 +32,7 @@ export function CartContent({ lines, onRemove }: CartContentProps) {
   const setQuantities = useDataMutation(setCartQuantities);
   const replaceVariant = useReplaceVariant();
   const [editedVariantId, setEditedVariantId] = useState<string | null>(null);
+  const [isClearSheetOpen, setIsClearSheetOpen] = useState(false);
   const lineCents = lines.filter(isOrderable).map((line) => line.variant.price.unitCents * line.quantity);
   const totals = calculateTotals(lineCents, getVatRate(useCurrentUser()));
 
@@ -47,7 +48,12 @@ export function CartContent({ lines, onRemove }: CartContentProps) {
               label={t("cart.quickOrder")}
               onPress={() => navigation.navigate("QuickOrder")}
             />
-            <IconButton variant="circle" icon={ListX} label={t("cart.clear")} onPress={() => onRemove(lines)} />
+            <IconButton
+              variant="circle"
+              icon={ListX}
+              label={t("cart.clear")}
+              onPress={() => setIsClearSheetOpen(true)}
+            />
           </>
         }
         header={<CartNotices />}
@@ -71,6 +77,18 @@ export function CartContent({ lines, onRemove }: CartContentProps) {
         }
         footer={<CartFooter lines={lines} grossCents={totals.grossCents} onRemove={onRemove} />}
       />
+      {isClearSheetOpen && (
+        <ConfirmSheet
+          title={t("cart.clearTitle")}
+          message={t("cart.clearMessage")}
+          confirmLabel={t("cart.clearConfirm")}
+          onConfirm={() => {
+            setIsClearSheetOpen(false);
+            onRemove(lines);
+          }}
+          onClose={() => setIsClearSheetOpen(false)}
+        />
+      )}
       {editedVariantId !== null && (
         <VariantPickerSheet
           variantId={editedVariantId}

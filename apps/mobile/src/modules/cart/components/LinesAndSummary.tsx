@@ -24,10 +24,11 @@ export function LinesAndSummary<Line extends { variantId: string }>(props: Lines
       <Screen {...screenProps} footer={isTablet ? null : footer}>
         <CardList
           {...refreshProps}
+          style={{ marginTop: 8 }}
           items={lines}
           keyExtractor={(line) => line.variantId}
           renderRow={renderLine}
-          ListHeaderComponent={<YStack paddingTop={8}>{header}</YStack>}
+          ListHeaderComponent={<YStack>{header}</YStack>}
           ListFooterComponent={
             isTablet ? null : (
               <YStack gap={12} paddingTop={12}>

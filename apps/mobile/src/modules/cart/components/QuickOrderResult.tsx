@@ -7,6 +7,7 @@ import { CardList } from "../../../components/CardList";
 import { MAX_QUANTITY } from "../../pricing/lib/limits";
 import { VariantSummary } from "../../products/components/VariantSummary";
 import type { QuickOrderLine, QuickOrderProblem, QuickOrderReview } from "../data/quickOrder";
+import { CenteredColumn } from "./CenteredColumn";
 
 interface QuickOrderResultProps {
   review: QuickOrderReview;
@@ -43,12 +44,13 @@ function ProblemRow({ problem: { row, cause } }: { problem: QuickOrderProblem })
     <XStack alignItems="flex-start" gap={12} paddingHorizontal={14} paddingVertical={12}>
       <Icon icon={CircleAlert} color="danger" size={20} />
       <YStack flex={1} gap={2}>
-        <Text variant="control">
-          {`${t("cart.sourceLine", { lineNumber: row.lineNumber })}: ${t(`cart.problem_${cause}`, { limit: MAX_QUANTITY })}`}
-        </Text>
-        <Text variant="code" numberOfLines={2}>
+        <Text fontFamily="mono" numberOfLines={2}>
           {row.cells.filter(Boolean).join(" · ")}
         </Text>
+        <Text variant="caption" color="danger">
+          {t(`cart.problem_${cause}`, { limit: MAX_QUANTITY })}
+        </Text>
+        <Text variant="caption">{t("cart.sourceLine", { lineNumber: row.lineNumber })}</Text>
       </YStack>
     </XStack>
   );
@@ -79,27 +81,29 @@ export function QuickOrderResult({ review: { lines, problems }, isAdding, onAdd,
         </XStack>
       }
     >
-      <CardList<QuickOrderProblem | QuickOrderLine>
-        items={[...problems, ...lines]}
-        keyExtractor={(item) => ("cause" in item ? String(item.row.lineNumber) : item.variantId)}
-        getItemType={(item) => ("cause" in item ? "problem" : "match")}
-        renderRow={(item) => ("cause" in item ? <ProblemRow problem={item} /> : <MatchRow line={item} />)}
-        tabIndex={0}
-        ListHeaderComponent={
-          <YStack paddingTop={8} paddingBottom={12}>
-            {problems.length > 0 ? (
-              <Notice
-                tone="warning"
-                icon={CircleAlert}
-                title={matchSummary}
-                message={t("cart.problemCount", { count: problems.length })}
-              />
-            ) : (
-              <Notice tone={hasLines ? "success" : "neutral"} icon={CircleCheck} message={matchSummary} />
-            )}
-          </YStack>
-        }
-      />
+      <CenteredColumn>
+        <CardList<QuickOrderProblem | QuickOrderLine>
+          items={[...problems, ...lines]}
+          keyExtractor={(item) => ("cause" in item ? String(item.row.lineNumber) : item.variantId)}
+          getItemType={(item) => ("cause" in item ? "problem" : "match")}
+          renderRow={(item) => ("cause" in item ? <ProblemRow problem={item} /> : <MatchRow line={item} />)}
+          tabIndex={0}
+          ListHeaderComponent={
+            <YStack paddingTop={8} paddingBottom={12}>
+              {problems.length > 0 ? (
+                <Notice
+                  tone="warning"
+                  icon={CircleAlert}
+                  title={matchSummary}
+                  message={t("cart.problemCount", { count: problems.length })}
+                />
+              ) : (
+                <Notice tone={hasLines ? "success" : "neutral"} icon={CircleCheck} message={matchSummary} />
+              )}
+            </YStack>
+          }
+        />
+      </CenteredColumn>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { insertRows } from "../../../database/insertRows";
 import { GUEST_OWNER_ID } from "../../../database/owners";
 import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
@@ -15,6 +16,11 @@ export interface CartAddition {
   unavailable: CartLine[];
   /** Left out because the cart holds MAX_LINE_COUNT lines. */
   overLimit: CartLine[];
+}
+
+export interface RemovedCartLine extends CartLine {
+  /** The line's sort key on this device. */
+  sequence: number;
 }
 
 export interface VariantReplacement {
@@ -39,14 +45,32 @@ export function setCartQuantities(context: DataContext, lines: CartLine[]): Prom
   return writeCart(context, (transaction) => editCartLines(transaction, context, lines));
 }
 
-/** Returns the removed lines, which setCartQuantities restores. */
-export function removeCartLines(context: DataContext, variantIds: string[]): Promise<CartLine[]> {
-  const removedIds = new Set(variantIds);
+/** Returns the removed lines, which restoreCartLines takes. */
+export function removeCartLines(context: DataContext, variantIds: string[]): Promise<RemovedCartLine[]> {
   return writeCart(context, async (transaction) => {
-    const lines = (await readCartLines(transaction, context.ownerId)).filter((line) => removedIds.has(line.variantId));
-    const removals = lines.map((line) => ({ ...line, quantity: 0 }));
+    const lines = await transaction.selectRows<RemovedCartLine>(
+      `SELECT variant_id AS variantId, quantity, sequence FROM cart_lines
+       WHERE owner_id = ? AND variant_id IN (SELECT value FROM json_each(?)) ORDER BY sequence`,
+      [context.ownerId, JSON.stringify(variantIds)],
+    );
+    const removals = lines.map(({ variantId }) => ({ variantId, quantity: 0 }));
     await editCartLines(transaction, context, removals);
     return lines;
+  });
+}
+
+/** Returns removed lines to their former index. A line whose sequence has been reused is appended. */
+export function restoreCartLines(context: DataContext, removedLines: RemovedCartLine[]): Promise<void> {
+  const rows = removedLines.map(({ sequence, variantId, quantity }) => ({
+    sequence,
+    owner_id: context.ownerId,
+    variant_id: variantId,
+    quantity,
+  }));
+  const lines = removedLines.map(({ variantId, quantity }) => ({ variantId, quantity }));
+  return writeCart(context, async (transaction) => {
+    await insertRows(transaction, "cart_lines", rows, "DO NOTHING");
+    await editCartLines(transaction, context, lines);
   });
 }
 
@@ -61,6 +85,9 @@ export function replaceCartVariant(
     if (movedQuantity === undefined || oldVariantId === newVariantId) return { isCapped: false };
 
     const mergedQuantity = (quantities.get(newVariantId) ?? 0) + movedQuantity;
+    // Updating the row keeps its index in the list.
+    const sql = "UPDATE OR IGNORE cart_lines SET variant_id = ? WHERE owner_id = ? AND variant_id = ?";
+    await transaction.runStatement(sql, [newVariantId, context.ownerId, oldVariantId]);
     await editCartLines(transaction, context, [
       { variantId: oldVariantId, quantity: 0 },
       { variantId: newVariantId, quantity: Math.min(mergedQuantity, MAX_QUANTITY) },

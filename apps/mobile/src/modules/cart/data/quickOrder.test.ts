@@ -40,8 +40,10 @@ test.each([
   ["a BOM, a no-break space and CRLF", "\ufeffDL-150-830-WH\u00a05\r\n\r\n"],
   ["an EAN", "2000001500019 5"],
   ["an EAN in groups", "2 000001 500019;5"],
+  ["an EAN with thousands separators", "2.000.001.500.019,00;5"],
   ["an EAN that is marked as text", '="2000001500019";5'],
   ["a header that names the columns", "Pos.;Art.-Nr.;Preis;Menge\n10;DL-150-830-WH;80,00;5"],
+  ["another delimiter within a cell", "Article,Text,Quantity\nDL-150-830-WH,white; 36°,5"],
   ["a cell with a line break", 'Artikel;Text;Menge\nDL-150-830-WH;"Flur\n2. OG";5'],
 ])("a row is read with %s", async (_, text) => {
   expect(await summarizeText(text)).toEqual(["5 × DL-150-830-WH"]);

@@ -23,9 +23,11 @@ const CODE_HEADING_PATTERN =
 const QUANTITY_HEADING_PATTERN =
   /^(?:bestell|order)?(?:menge|anzahl|anz|stückzahl|stück|stk|quantity|qty|pcs)(?:stk|stück|pcs)?$/;
 
-function selectDelimiter(text: string): string {
+function selectDelimiter(text: string, headerDelimiter: string): string {
   const unquotedText = text.replace(/"[^"]*"/g, "").replace(DECIMAL_COMMA_PATTERN, "");
-  return ["\t", ";", "|", ","].find((delimiter) => unquotedText.trimStart().includes(delimiter)) ?? "\t";
+  return (
+    [headerDelimiter, "\t", ";", "|", ","].find((delimiter) => unquotedText.trimStart().includes(delimiter)) ?? "\t"
+  );
 }
 
 /** Removes the markers that make a spreadsheet keep digits as text: ="123" and '123. */
@@ -36,8 +38,8 @@ function cleanCell(cell: string): string {
     .replace(/\s+/g, " ");
 }
 
-function splitCells(text: string): string[] {
-  const [cells = []] = Papa.parse<string[]>(text, { delimiter: selectDelimiter(text), newline: "\n" }).data;
+function splitCells(text: string, delimiter: string): string[] {
+  const [cells = []] = Papa.parse<string[]>(text, { delimiter, newline: "\n" }).data;
   return cells.map(cleanCell);
 }
 
@@ -49,10 +51,13 @@ export function splitRows(text: string): PastedRow[] {
     .replace(/\r\n?|[\u2028\u2029]/g, "\n");
   const rows: PastedRow[] = [];
   let lineNumber = 1;
+  let headerDelimiter = "\t";
   for (const [match] of `${normalizedText}\n`.matchAll(ROW_PATTERN)) {
     const rowText = match.slice(0, -1);
-    const cells = splitCells(rowText);
-    if (cells.some((cell) => cell !== "")) rows.push({ lineNumber, text: rowText, cells });
+    const delimiter = selectDelimiter(rowText, headerDelimiter);
+    const row = { lineNumber, text: rowText, cells: splitCells(rowText, delimiter) };
+    if (row.cells.some((cell) => cell !== "")) rows.push(row);
+    if (parseHeader(row)) headerDelimiter = delimiter;
     lineNumber += rowText.split("\n").length;
   }
   return rows;

@@ -13,8 +13,8 @@ export interface RowInterpretation {
 
 function createInterpretations(codeText: string, quantityTexts: string[]): RowInterpretation[] {
   const codes: VariantCode[] = [{ kind: "articleNo", value: codeText.replace(/:$/, "") }];
-  // A label prints a GTIN in groups, and a spreadsheet can append decimals.
-  const digits = codeText.replace(/ |[.,]0+$|:$/g, "");
+  // A label prints a GTIN in groups, and a spreadsheet can add thousands separators and decimals.
+  const digits = codeText.replace(/ |[.,](?=\d{3}\b)|[.,]0+$|:$/g, "");
   if (/^\d{8,14}$/.test(digits)) codes.push({ kind: "gtin", value: digits });
   return codes.map((code) => ({ code, quantityTexts }));
 }

@@ -3,6 +3,7 @@ import { Button, Card, Notice, Screen, Text, XStack, YStack } from "@luxkontor/u
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
 import { CardList } from "../../../components/CardList";
+import { CenteredColumn } from "../../cart/components/CenteredColumn";
 import type { DraftLine, OrderDraft } from "../../cart/data/checkoutAttempt";
 import { parseMoney } from "../../pricing/lib/money";
 import { type LineChange, listLineChanges } from "../lib/orderDraft";
@@ -59,26 +60,28 @@ export function DraftChanges({ oldDraft, newDraft, onAccept, onCancel }: DraftCh
         </>
       }
     >
-      <CardList
-        items={listLineChanges(oldDraft, newDraft)}
-        keyExtractor={(change) => change.articleNo}
-        renderRow={(change) => <ChangeRow change={change} />}
-        tabIndex={0}
-        ListHeaderComponent={
-          <YStack gap={12} paddingTop={8} paddingBottom={12}>
-            <Notice
-              tone="warning"
-              icon={TriangleAlert}
-              title={t("checkout.changesTitle")}
-              message={t("checkout.changesMessage")}
-            />
-            <Card>
-              <Text variant="strong">{t("cart.grossTotal")}</Text>
-              <Comparison oldText={formatMoney(oldDraft.totals.grossCents)} newText={newGross} />
-            </Card>
-          </YStack>
-        }
-      />
+      <CenteredColumn>
+        <CardList
+          items={listLineChanges(oldDraft, newDraft)}
+          keyExtractor={(change) => change.articleNo}
+          renderRow={(change) => <ChangeRow change={change} />}
+          tabIndex={0}
+          ListHeaderComponent={
+            <YStack gap={12} paddingTop={8} paddingBottom={12}>
+              <Notice
+                tone="warning"
+                icon={TriangleAlert}
+                title={t("checkout.changesTitle")}
+                message={t("checkout.changesMessage")}
+              />
+              <Card>
+                <Text variant="strong">{t("cart.grossTotal")}</Text>
+                <Comparison oldText={formatMoney(oldDraft.totals.grossCents)} newText={newGross} />
+              </Card>
+            </YStack>
+          }
+        />
+      </CenteredColumn>
     </Screen>
   );
 }

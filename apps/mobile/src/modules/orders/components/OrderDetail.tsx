@@ -1,5 +1,5 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Heading, Screen, XStack, YStack } from "@luxkontor/ui";
+import { Heading, Screen, Text, useIsTablet, XStack, YStack } from "@luxkontor/ui";
 import { useEffect } from "react";
 
 import { CardList } from "../../../components/CardList";
@@ -25,6 +25,7 @@ export function OrderDetail({ order }: { order: Order }) {
   const navigation = useAppNavigation();
   const { data: variants } = usePricedVariants(order.lines.map((line) => line.variantId));
   const refreshProps = usePullToRefresh(["orders"]);
+  const isTablet = useIsTablet();
   const isClosed = order.status === "delivered" || order.status === "cancelled";
 
   usePaymentPolling(order);
@@ -57,9 +58,11 @@ export function OrderDetail({ order }: { order: Order }) {
         ListHeaderComponent={
           <YStack gap={12} paddingTop={8} paddingBottom={12}>
             <XStack gap={12}>
-              <Heading variant="subtitle" flex={1}>
-                {getOrderTitle(order, translator)}
-              </Heading>
+              <YStack flex={1}>
+                <Heading variant="subtitle">{getOrderTitle(order, translator)}</Heading>
+                {/* On a phone, the header shows the number. */}
+                {isTablet && <Text variant="code">{order.number}</Text>}
+              </YStack>
               <OrderStatusBadge status={order.status} />
             </XStack>
             <PaymentNotice order={order} />

@@ -20,9 +20,10 @@ interface OrderListProps {
   selectedOrderId: string | undefined;
   onSelect: (orderId: string) => void;
   onEndReached: () => void;
+  onResetFilter: () => void;
 }
 
-function EmptyOrderList({ isFiltered }: { isFiltered: boolean }) {
+function EmptyOrderList({ isFiltered, onResetFilter }: Pick<OrderListProps, "isFiltered" | "onResetFilter">) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { requestSync } = useDataContext();
@@ -32,7 +33,11 @@ function EmptyOrderList({ isFiltered }: { isFiltered: boolean }) {
   if (!isSynced)
     return syncError ? <ErrorState error={syncError} onRetry={() => requestSync("orders")} /> : <ListSkeleton />;
   if (isFiltered) {
-    return <EmptyState icon={PackageSearch} title={t("orders.noMatchTitle")} message={t("orders.noMatchMessage")} />;
+    return (
+      <EmptyState icon={PackageSearch} title={t("orders.noMatchTitle")} message={t("orders.noMatchMessage")}>
+        <Button variant="secondary" label={t("orders.resetFilter")} onPress={onResetFilter} />
+      </EmptyState>
+    );
   }
   return (
     <EmptyState icon={Package} title={t("orders.emptyTitle")} message={t("orders.emptyMessage")}>
@@ -41,7 +46,7 @@ function EmptyOrderList({ isFiltered }: { isFiltered: boolean }) {
   );
 }
 
-export function OrderList({ ordersQuery, isFiltered, selectedOrderId, onSelect, onEndReached }: OrderListProps) {
+export function OrderList({ ordersQuery, selectedOrderId, onSelect, onEndReached, ...filterProps }: OrderListProps) {
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh(["orders"]);
   const isOnline = useIsOnline();
@@ -75,7 +80,7 @@ export function OrderList({ ordersQuery, isFiltered, selectedOrderId, onSelect, 
           </YStack>
         )
       }
-      ListEmptyComponent={<EmptyOrderList isFiltered={isFiltered} />}
+      ListEmptyComponent={<EmptyOrderList {...filterProps} />}
     />
   );
 }

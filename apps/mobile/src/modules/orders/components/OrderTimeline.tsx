@@ -3,7 +3,7 @@ import { Card, Icon, Text, XStack, YStack } from "@luxkontor/ui";
 import Check from "lucide-react-native/icons/check";
 
 import type { Order } from "../data/orders";
-import { getTimelineSteps, type TimelineStep } from "../lib/timelineSteps";
+import { getStepLabelKey, getTimelineSteps, type TimelineStep } from "../lib/timelineSteps";
 import { STATUS_APPEARANCE } from "./statusAppearance";
 import { TrackingDetails } from "./TrackingDetails";
 
@@ -40,7 +40,7 @@ export function OrderTimeline({ order }: { order: Order }) {
             </YStack>
             <YStack flex={1} paddingTop={1} paddingBottom={nextStep ? 16 : 0}>
               <Text variant={step.at ? "strong" : undefined} color={step.at ? "text" : "text-muted"}>
-                {t(`orders.status_${step.status}`)}
+                {t(getStepLabelKey(step, order))}
               </Text>
               {step.at !== null && <Text variant="caption">{formatDayAndTime(step.at)}</Text>}
               {step.status === "shipped" && order.tracking && <TrackingDetails tracking={order.tracking} />}

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { completePayment } from "../../../../../../dev/testing/completePayment";
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
 import { editLocalCatalog } from "../../../../tests/support/carts";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
@@ -32,6 +33,15 @@ test("the search finds an order by article number", async () => {
 
   await waitFor(() => expect(screen.queryByText("Office")).toBeNull());
   expect(screen.getByText("Warehouse")).toBeVisible();
+});
+
+test("a search without a match can be reset", async () => {
+  await renderApp({ user, path: "orders" });
+  await enterText("Number, reference or article", "garage");
+
+  await pressControl("Show all orders");
+
+  expect(await screen.findByText("Office")).toBeVisible();
 });
 
 test("the status filter follows a status change on the server", async () => {
@@ -73,6 +83,24 @@ test("offline, a shipped order shows its timeline, tracking and address", async 
   expect(await screen.findByText("Muster Logistik · ML00340434161")).toBeVisible();
   expect(screen.getByText("Confirmed")).toBeVisible();
   expect(screen.getByText(/^Lager/)).toBeVisible();
+});
+
+test("without a WebSocket, polling shows the result of a payment", async () => {
+  const order = await server.placeOrder(user, { payment: "online" });
+  const device = await createTestDevice(server, { user });
+  const { network } = device.services;
+  network.WebSocket = class extends network.WebSocket {
+    constructor(url) {
+      super(url);
+      queueMicrotask(() => this.close());
+    }
+  };
+  await renderApp({ device, path: `orders/${order.id}` });
+  await screen.findByRole("button", { name: "Continue payment" });
+
+  await completePayment(order.paymentUrl, "success");
+
+  expect(await screen.findByRole("button", { name: "Reorder" })).toBeVisible();
 });
 
 test("the end of the list loads the next page", async () => {

@@ -33,6 +33,11 @@ export function OrdersScreen({ navigation }: ScreenProps<"Orders">) {
     if (ordersQuery.data?.length === limit) setLimit(limit + PAGE_SIZE);
   }
 
+  function resetFilter(): void {
+    setSearchText("");
+    setStatus(undefined);
+  }
+
   if (!user) return <SignInPrompt />;
   return (
     <SplitView
@@ -48,6 +53,7 @@ export function OrdersScreen({ navigation }: ScreenProps<"Orders">) {
             selectedOrderId={selectedOrderId}
             onSelect={selectOrder}
             onEndReached={loadNextPage}
+            onResetFilter={resetFilter}
           />
         </Screen>
       }
