@@ -63,6 +63,27 @@ test("a customer's account", async ({ app, context, page }) => {
   await captureScreen(page, "addresses-offline");
 });
 
+test("a withdrawn approval and a sign-out with an unsynced change", async ({ app, context, page, server }) => {
+  const { t } = app;
+  const user = await server.createUser();
+  await app.launchApp({ email: user.email, path: "p/DL-150-830-WH" });
+  await expect(app.getText(/80[.,]00/)).toBeVisible();
+  await server.requestJson(`/dev/users/${user.id}/withdraw-approval`, {});
+  await expect(app.getText(/80[.,]00/)).toBeHidden();
+
+  await context.setOffline(true);
+  await app.pressControl(new RegExp(t("catalog.addToCart")));
+  await app.pressControl(/back/i, "link");
+  await app.openTab("dashboard");
+  await app.pressControl(t("account.title"));
+  await expect(app.getText(t("account.rejectedTitle"))).toBeVisible();
+  await captureScreen(page, "account-rejected");
+
+  await app.pressControl(t("account.signOut"));
+  await expect(app.getText(t("account.unsyncedMessage"))).toBeVisible();
+  await captureScreen(page, "sign-out-unsynced");
+});
+
 test("the server's account pages", async ({ app, page, server }, { project }) => {
   const email = `${project.name.replace("screenshots", "demo")}@example.com`;
   await app.openPath();
@@ -72,11 +93,16 @@ test("the server's account pages", async ({ app, page, server }, { project }) =>
   await popup.close();
   await captureScreen(page, "page-sign-in");
 
+  const signInUrl = page.url();
+  await submitPageForm(page, { email, password: "incorrect-password" });
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "page-sign-in-error");
+
   await page.locator('a[href^="/auth/forgot-password"]').click();
   await page.waitForURL(/forgot-password/);
   await captureScreen(page, "page-forgot-password");
 
-  await page.goBack();
+  await page.goto(signInUrl);
   await page.locator('a[href^="/auth/register"]').click();
   await page.waitForURL(/register/);
   await captureScreen(page, "page-register");
@@ -87,6 +113,9 @@ test("the server's account pages", async ({ app, page, server }, { project }) =>
 
   await page.goto(await waitForMailedLink(server, email));
   await captureScreen(page, "page-verify-email");
+
+  await page.goto(`${server.apiUrl}/auth/reset-password?token=expired`);
+  await captureScreen(page, "page-invalid-link");
 
   await page.goto(`${server.apiUrl}/account/delete`);
   await captureScreen(page, "page-delete-account");

@@ -42,6 +42,16 @@ test("an approval reaches the open app", async () => {
   expect(screen.queryByText("We are checking your details")).toBeNull();
 });
 
+test("a withdrawn approval replaces the customer price with the list price", async () => {
+  await renderApp({ user, path: "p/DL-150-830-WH" });
+  await screen.findByText("€80.00");
+
+  await server.requestJson(`/dev/users/${user.id}/withdraw-approval`, {});
+
+  await waitFor(() => expect(screen.queryByText("€80.00")).toBeNull());
+  expect(screen.getByText("€100.00")).toBeVisible();
+});
+
 test("a tablet shows the profile beside the menu, and a new name appears in both", async () => {
   await renderApp({ user, path: "account", width: 1024 });
 
