@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import select, text
@@ -79,9 +80,9 @@ async def test_refresh_reports_the_deletion_after_a_lost_refresh_response(custom
     assert response.json()["error"]["details"] == {"isAccountDeleted": True}
 
 
-async def test_token_hashes_are_removed_90_days_after_the_deletion(customer_client, session_factory, advance_time):
+async def test_token_hashes_are_removed_90_days_after_the_deletion(customer_client, session_factory, time_machine):
     await customer_client.delete("/me")
-    advance_time(days=90)
+    time_machine.move_to(timedelta(days=90))
 
     await delete_expired_account_data(session_factory)
 
