@@ -77,6 +77,7 @@ test("a withdrawn approval and a sign-out with an unsynced change", async ({ app
   await app.openTab("dashboard");
   await app.pressControl(t("account.title"));
   await expect(app.getText(t("account.rejectedTitle"))).toBeVisible();
+  await expect(app.getText(t("cart.linesAdded", { count: 1 }))).toBeHidden();
   await captureScreen(page, "account-rejected");
 
   await app.pressControl(t("account.signOut"));

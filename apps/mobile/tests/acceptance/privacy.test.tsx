@@ -48,7 +48,7 @@ test("check 11: with analytics on, browsing 10 products sends 10 product views",
   const user = await server.createUser();
   const device = await launchFreshApp();
   device.services.browser.handleAuthSession = (url) => server.submitSignInPage(url, user.email);
-  await fireEvent(screen.getByRole("switch", { name: "Usage analytics" }), "valueChange", true);
+  await fireEvent.press(screen.getByText("Usage analytics"));
   await pressControl("Sign in");
 
   await browseProducts(device, 10);

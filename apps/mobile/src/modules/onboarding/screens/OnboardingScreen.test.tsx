@@ -26,11 +26,22 @@ test("signing in opens the dashboard and saves the consent, which is off at firs
   answerSignInPage(device, user);
   await renderApp({ device });
 
-  await fireEvent(screen.getByRole("switch", { name: "Usage analytics", checked: false }), "valueChange", true);
+  await fireEvent.press(screen.getByText("Usage analytics"));
   await pressControl("Sign in");
 
   expect(await screen.findByRole("tab", { name: "Dashboard" })).toBeVisible();
   await waitFor(async () => expect(await fetchProfile(user)).toMatchObject({ analyticsConsent: true }));
+});
+
+test("a denied push permission does not block onboarding", async () => {
+  device.services.push.promptResult = "denied";
+  await renderApp({ device });
+
+  await pressControl(/Allow notifications/);
+  await waitFor(() => expect(device.services.push.promptCount).toBe(1));
+  await pressControl("Continue as guest");
+
+  expect(await screen.findByRole("tab", { name: "Dashboard" })).toBeVisible();
 });
 
 test("the privacy notice opens before any choice", async () => {
