@@ -1,4 +1,4 @@
-"""The catalog delta. PostgreSQL builds its JSON, which is about four times faster than the ORM with Pydantic."""
+"""The catalog delta. PostgreSQL builds the JSON of the products, which is much faster than the ORM with Pydantic."""
 
 import json
 from datetime import UTC, datetime
@@ -7,8 +7,9 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field
 from sqlalchemy import text
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from luxkontor.catalog.schemas import CategoryResponse
 from luxkontor.cursors import decode_cursor, encode_cursor
 
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
@@ -32,29 +33,16 @@ SELECT_PRODUCTS = """
     FROM products
 """
 
-# One statement reads categories and products from one snapshot.
-DELTA_STATEMENT = text(f"""
-    WITH page AS (
-        {SELECT_PRODUCTS}
-        WHERE (updated_at, id) > (:updated_at, :id)
-        ORDER BY updated_at, id
-        LIMIT :page_size
-    ),
-    last_product AS (SELECT "updatedAt" AS updated_at, id FROM page ORDER BY "updatedAt" DESC, id DESC LIMIT 1),
-    changed_category AS (
-        SELECT id, parent_id AS "parentId", name_de AS "nameDe", name_en AS "nameEn", sort
-        FROM categories WHERE updated_at > :categories_updated_at ORDER BY sort, id
-    )
-    SELECT (SELECT CAST(coalesce(json_agg(page), '[]') AS text) FROM page) AS products_json,
-           (SELECT CAST(coalesce(json_agg(changed_category), '[]') AS text) FROM changed_category) AS categories_json,
-           (SELECT updated_at FROM last_product) AS updated_at,
-           (SELECT id FROM last_product) AS id,
-           (SELECT max(updated_at) FROM categories) AS categories_updated_at,
-           (
-               SELECT count(*) FROM products
-               WHERE (updated_at, id) > ((SELECT updated_at FROM last_product), (SELECT id FROM last_product))
-           ) AS remaining_count
+CHANGED_PRODUCTS_STATEMENT = text(f"""
+    SELECT id, "updatedAt" AS updated_at, CAST(row_to_json(product) AS text) AS json_text FROM (
+        {SELECT_PRODUCTS} WHERE (updated_at, id) > (:updated_at, :id) ORDER BY updated_at, id LIMIT :page_size
+    ) product
+    ORDER BY updated_at, id
 """)
+CHANGED_PRODUCT_COUNT_STATEMENT = text("SELECT count(*) FROM products WHERE (updated_at, id) > (:updated_at, :id)")
+CHANGED_CATEGORIES_STATEMENT = text(
+    "SELECT * FROM categories WHERE updated_at > :categories_updated_at ORDER BY sort, id"
+)
 
 
 class CatalogCursor(BaseModel, extra="forbid"):
@@ -63,17 +51,23 @@ class CatalogCursor(BaseModel, extra="forbid"):
     categories_updated_at: CursorTime = EPOCH
 
 
-async def read_catalog_json(session: AsyncSession, *, since: str | None, page_size: int) -> str:
+async def read_catalog_json(connection: AsyncConnection, *, since: str | None, page_size: int) -> str:
     """Return the CatalogPage of the changes after the cursor since, as JSON text."""
     cursor = decode_cursor(since, CatalogCursor)
-    row = (await session.execute(DELTA_STATEMENT, {**cursor.model_dump(), "page_size": page_size})).one()
-    next_cursor = CatalogCursor(
-        updated_at=row.updated_at or cursor.updated_at,
-        id=row.id or cursor.id,
-        categories_updated_at=row.categories_updated_at or cursor.categories_updated_at,
-    )
+    products = (
+        await connection.execute(CHANGED_PRODUCTS_STATEMENT, {**cursor.model_dump(), "page_size": page_size})
+    ).all()
+    # Read after the products, so that the client receives every category to which they refer.
+    categories = (await connection.execute(CHANGED_CATEGORIES_STATEMENT, cursor.model_dump())).all()
+    if products:
+        cursor.updated_at, cursor.id = products[-1].updated_at, products[-1].id
+    if categories:
+        cursor.categories_updated_at = max(category.updated_at for category in categories)
+    remaining_count = (await connection.execute(CHANGED_PRODUCT_COUNT_STATEMENT, cursor.model_dump())).scalar_one()
+
+    products_json = ",".join(product.json_text for product in products)
+    categories_json = ",".join(CategoryResponse.model_validate(category).model_dump_json() for category in categories)
     return (
-        f'{{"categories":{row.categories_json},"products":{row.products_json},'
-        f'"nextCursor":"{encode_cursor(next_cursor)}","hasMore":{json.dumps(row.remaining_count > 0)},'
-        f'"remainingCount":{row.remaining_count}}}'
+        f'{{"categories":[{categories_json}],"products":[{products_json}],"nextCursor":"{encode_cursor(cursor)}",'
+        f'"hasMore":{json.dumps(remaining_count > 0)},"remainingCount":{remaining_count}}}'
     )

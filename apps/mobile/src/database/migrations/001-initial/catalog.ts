@@ -46,7 +46,6 @@ export const CATALOG_TABLES = `
     quantity INTEGER NOT NULL,
     PRIMARY KEY (kind, value, variant_id)
   ) WITHOUT ROWID;
-  CREATE INDEX variant_codes_variant ON variant_codes (variant_id);
 
   -- The search tables are derived from those above. Their text columns hold normalized words (searchText.ts).
   CREATE TABLE category_search (
@@ -80,7 +79,7 @@ export const CATALOG_TABLES = `
     ip_water INTEGER,
     list_cents INTEGER NOT NULL,
     article_no TEXT NOT NULL,
-    variant_id TEXT NOT NULL UNIQUE,
+    variant_id TEXT NOT NULL,
     PRIMARY KEY (product_key, sort)
   ) WITHOUT ROWID;
 

@@ -211,6 +211,15 @@ describe("in an imported catalog", () => {
     expect(await findArticleNos("")).toEqual(["A", "B"]);
   });
 
+  test("a variant whose EAN has changed is found by the new one only", async () => {
+    await storeCatalog(context, [createProduct("A", {}, [{ articleNo: "A-1", ean: "2000001500019" }])]);
+
+    await storeCatalog(context, [createProduct("A", {}, [{ articleNo: "A-1", ean: "2000046250016" }])]);
+
+    expect(await findArticleNos("2000046250016")).toEqual(["A-1"]);
+    expect(await findArticleNos("2000001500019")).toEqual([]);
+  });
+
   test("a variant that moved to another product is listed once, under that product", async () => {
     await storeCatalog(context, [createProduct("A", {}, [{ articleNo: "MOVED-1" }])]);
 

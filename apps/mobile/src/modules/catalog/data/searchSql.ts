@@ -112,10 +112,13 @@ export function buildSearchSql(request: SearchRequest, ownerId: string, exactVar
   const primaryOrder = request.sortOrder === "price" ? buildOwnerPrice(ownerId) : buildSql`score DESC`;
   return buildSql`
     WITH exact_match AS (
-      SELECT product_key AS key, sort FROM variant_search AS v WHERE variant_id = ${exactVariantId} AND ${filterCondition}
+      SELECT key, category_id, v.sort FROM variants
+      JOIN product_search USING (product_id)
+      JOIN variant_search AS v ON v.product_key = key AND v.variant_id = variants.id
+      WHERE variants.id = ${exactVariantId} AND ${filterCondition}
     ),
     matches (key, category_id, is_exact, score, sort_key, variant_sort) AS MATERIALIZED (
-      SELECT key, category_id, true, 0, 0, sort FROM exact_match JOIN product_search USING (key)
+      SELECT key, category_id, true, 0, 0, sort FROM exact_match
       UNION ALL
       SELECT p.key, p.category_id, false, ${buildOrderColumns(request, terms)}, (
         SELECT v.sort FROM variant_search AS v

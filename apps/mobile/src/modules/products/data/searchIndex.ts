@@ -4,7 +4,7 @@ import { insertRows } from "../../../database/insertRows";
 import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import { joinIndexWords, listIndexWords } from "../lib/searchText";
 import { readCategories } from "./categories";
-import { createSearchRows, type SpecWordCache } from "./searchRows";
+import { createSearchRows, type WordCache } from "./searchRows";
 
 type Product = Schemas["ProductResponse"];
 
@@ -75,7 +75,7 @@ async function createPositionAllocator(
 export async function indexProducts(transaction: SqlConnection, products: Product[]): Promise<void> {
   const productIds = products.map((product) => product.id);
   const allocatePosition = await createPositionAllocator(transaction, productIds);
-  const cache: SpecWordCache = new Map();
+  const cache: WordCache = new Map();
   const entries = products.map((product) => ({
     position: allocatePosition(product),
     ...createSearchRows(product, cache),

@@ -12,8 +12,8 @@ import { formatAttributeValue } from "../lib/variantTexts";
 type Product = Schemas["ProductResponse"];
 type Variant = Schemas["VariantResponse"];
 
-/** The index words by spec. A catalog repeats few distinct specs very often. */
-export type SpecWordCache = Map<string, string[]>;
+/** The index words by spec or description, both of which the products of a series repeat. */
+export type WordCache = Map<string, string[]>;
 
 export interface SearchRows {
   productRow: SqlRow;
@@ -26,15 +26,20 @@ function describeSpec(key: string, { value, unit }: Spec): string {
   return LANGUAGES.map((language) => formatAttributeValue(key, value, getTranslator(language), unit)).join("; ");
 }
 
-function listSpecWords(specs: Specs, keys: string[], cache: SpecWordCache): string[] {
-  return keys.flatMap((key) => {
+function listCachedWords(cache: WordCache, cacheKey: string, getText: () => string): string[] {
+  const words = cache.get(cacheKey) ?? listIndexWords(getText());
+  cache.set(cacheKey, words);
+  return words;
+}
+
+function listSpecWords(specs: Specs, keys: string[], cache: WordCache): string[] {
+  const words: string[] = [];
+  for (const key of keys) {
     const spec = specs[key];
-    if (!spec) return [];
-    const cacheKey = `${key}\n${spec.value}\n${spec.unit}`;
-    const words = cache.get(cacheKey) ?? listIndexWords(describeSpec(key, spec));
-    cache.set(cacheKey, words);
-    return words;
-  });
+    if (spec)
+      words.push(...listCachedWords(cache, `${key}\n${spec.value}\n${spec.unit}`, () => describeSpec(key, spec)));
+  }
+  return words;
 }
 
 function listCodeWords(articleNo: string, gtins: (string | null)[]): string[] {
@@ -63,7 +68,7 @@ function createFilterColumns(product: Product, variant: Variant, specs: Specs): 
 }
 
 /** Returns the rows of product_search and variant_search, without the columns that depend on other products. */
-export function createSearchRows(product: Product, cache: SpecWordCache): SearchRows {
+export function createSearchRows(product: Product, cache: WordCache): SearchRows {
   const variantKeys = [...new Set(product.variants.flatMap((variant) => Object.keys(variant.attributes)))];
   const sharedKeys = Object.keys(product.specs).filter((key) => !variantKeys.includes(key));
   const variantWords = new Set<string>();
@@ -76,10 +81,8 @@ export function createSearchRows(product: Product, cache: SpecWordCache): Search
     return { ...createFilterColumns(product, variant, specs), sort: index, text: joinIndexWords(words) };
   });
 
-  // A description that mentions "4000 K" must not make the other variants match that term.
-  const descriptionWords = listIndexWords(`${product.descriptionDe}; ${product.descriptionEn}`).filter(
-    (word) => !variantWords.has(word),
-  );
+  const description = `${product.descriptionDe}; ${product.descriptionEn}`;
+  const descriptionWords = listCachedWords(cache, description, () => description);
   const productRow = {
     product_id: product.id,
     category_id: product.categoryId,
@@ -89,7 +92,8 @@ export function createSearchRows(product: Product, cache: SpecWordCache): Search
     text: joinIndexWords([
       ...listCodeWords(product.articleNo, [product.ean]),
       ...listSpecWords(product.specs, sharedKeys, cache),
-      ...descriptionWords,
+      // A description that mentions "4000 K" must not make the other variants match that term.
+      ...descriptionWords.filter((word) => !variantWords.has(word)),
     ]),
   };
   return { productRow, variantRows };

@@ -26,14 +26,22 @@ export async function readCatalogSyncState({ database }: DataContext): Promise<C
   return (await storedSyncState.readValue(database, DEVICE_OWNER_ID)) ?? {};
 }
 
+/** Scans both tables, and only when a variant is already stored: an index on variant_id would slow the first sync. */
+async function deleteDerivedRows(transaction: SqlConnection, variantIds: string[]): Promise<void> {
+  const idList = "(SELECT value FROM json_each(?))";
+  const parameters = [JSON.stringify(variantIds)];
+  const storedRows = await transaction.selectRows(`SELECT 1 FROM variants WHERE id IN ${idList} LIMIT 1`, parameters);
+  if (storedRows.length === 0) return;
+  await transaction.runStatement(`DELETE FROM variant_codes WHERE variant_id IN ${idList}`, parameters);
+  await transaction.runStatement(`DELETE FROM variant_search WHERE variant_id IN ${idList}`, parameters);
+}
+
 export async function storeCatalogPage(
   transaction: SqlConnection,
   { categories, products }: Pick<Schemas["CatalogPage"], "categories" | "products">,
 ): Promise<void> {
   const variantIds = products.flatMap((product) => product.variants.map((variant) => variant.id));
-  await transaction.runStatement("DELETE FROM variant_codes WHERE variant_id IN (SELECT value FROM json_each(?))", [
-    JSON.stringify(variantIds),
-  ]);
+  await deleteDerivedRows(transaction, variantIds);
   await insertRows(transaction, "categories", categories.map(createCategoryRow));
   await insertRows(transaction, "products", products.map(createProductRow));
   await insertRows(transaction, "variants", products.flatMap(createVariantRows));

@@ -9,10 +9,12 @@ const RATING_PREFIX_PATTERN = /\b(ip|ik|cri|ugr)[\s<>≤≥]+(?=\d)/g;
 const QUANTITY_PATTERN = /^\d+([.,]\d+)?(w|k|lm|v|mm|°)$/;
 const WORD_BOUNDARY_PATTERN = /[\s\p{C};:()]+|\.(?!\w)|,(?!\d)/u;
 const SEPARATOR_PATTERN = /[.,/_\u2010-\u2015-]+/;
+const NON_ASCII_PATTERN = /[^ -~]/;
 const HYPHEN_BETWEEN_WORDS_PATTERN = /([a-z]{3})-(?=[a-z]{3})/g;
 
 /** Returns text in lower case without diacritics. An umlaut becomes its base letter followed by umlautSuffix. */
 function foldText(text: string, umlautSuffix: "e" | ""): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .toLowerCase()
     .normalize("NFD")
