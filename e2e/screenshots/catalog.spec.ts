@@ -1,4 +1,4 @@
-import { DISCONTINUED_DOWNLIGHT, DOWNLIGHT, EPREL_BULB } from "../../dev/testing/seedValues";
+import { BOLLARD, DISCONTINUED_DOWNLIGHT, DOWNLIGHT, EPREL_BULB } from "../../dev/testing/seedValues";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 
@@ -8,6 +8,7 @@ test("catalog", async ({ app, page }) => {
   await app.launchApp({ email: "customer@example.com", path: "catalog" });
   await expect(app.getText(t("products.inStock"))).toBeVisible();
   await expect(app.getText(t("products.downloading"))).toBeHidden();
+  await expect(page.getByLabel(t("common.loading"), { exact: true }).filter({ visible: true })).toHaveCount(0);
   await captureScreen(page, "catalog");
 
   await app.pressControl(t("catalog.categories"));
@@ -71,6 +72,19 @@ test("product", async ({ app, page }) => {
   await captureScreen(page, "product-image");
   await app.pressControl(t("common.close"));
 
+  await app.pressControl(t("projects.addToProject"));
+  await page.getByLabel(t("projects.field_name")).fill("Büro 2. OG");
+  await captureScreen(page, "product-add-to-project");
+  await app.pressControl(t("projects.add"));
+  await app.pressControl(t("projects.open"));
+  await app.pressControl(t("projects.addProduct"));
+  await app.pressControl(t("projects.searchCatalog"));
+  await app.getControl(t("catalog.searchPlaceholder"), "searchbox").fill(BOLLARD.articleNo);
+  await app.pressControl(/Vero 80/);
+  await expect(app.getControl(t("catalog.addToProject"))).toBeVisible();
+  await captureScreen(page, "product-for-project");
+
+  await app.openPath(`p/${DOWNLIGHT.articleNo}`);
   await app.getText(t("catalog.priceNote")).scrollIntoViewIfNeeded();
   await captureScreen(page, "product-specs");
 

@@ -9,6 +9,9 @@ import { useServices } from "../../../runtime/useRuntime";
 const EDGE_SCALE = 200;
 const ASPECT_RATIO_TOLERANCE = 0.01;
 
+/** Shows through a transparent image. The inset keeps it out of the antialiased corners of a dark one. */
+const BACKDROP_STYLE: ViewStyle = { flex: 1, margin: 1, borderRadius: 14, backgroundColor: COLORS.light.surface };
+
 type Edge = "left" | "right" | "top" | "bottom";
 
 interface ContainedImageProps {
@@ -47,7 +50,8 @@ export function ContainedImage({ url, frameAspectRatio }: ContainedImageProps) {
   const isLoaded = loadedImage?.url === url;
   const edges = isLoaded ? listUncoveredEdges(loadedImage.aspectRatio, frameAspectRatio) : [];
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, isLoaded && { backgroundColor: COLORS.light.surface }]}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {isLoaded && <View style={BACKDROP_STYLE} />}
       {edges.map((edge) => (
         <StretchedEdge key={edge} source={source} edge={edge} />
       ))}

@@ -1,5 +1,6 @@
 import { type Translator, useTranslation } from "@luxkontor/i18n";
 import { Badge, Text, Touchable, XStack, YStack } from "@luxkontor/ui";
+import { useWindowDimensions } from "react-native";
 
 import { ProductThumbnail } from "../../../products/components/ProductThumbnail";
 import { StockLabel } from "../../../products/components/StockLabel";
@@ -8,6 +9,8 @@ import type { StockState } from "../../../products/hooks/useStock";
 import { formatAttributeValue, getLocalizedName } from "../../../products/lib/variantTexts";
 
 const KEY_SPECS = ["wattage", "colorTemperature", "ipRating"] as const;
+/** Fits a four-digit price at the default font size. */
+const MIN_PRICE_WIDTH = 88;
 
 interface ProductRowProps {
   variant: PricedVariant;
@@ -23,9 +26,32 @@ function describeKeySpecs(variant: PricedVariant, translator: Translator): strin
   }).join(" · ");
 }
 
+/** In a narrow row, the badge moves above the price. */
+function StockAndPrice({ variant: { price }, stock }: Pick<ProductRowProps, "variant" | "stock">) {
+  const { t, formatMoney } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <XStack flex={1} flexWrap="wrap" alignItems="flex-end" columnGap={8}>
+      <XStack minHeight={22} maxWidth="100%">
+        <StockLabel stock={stock} isCompact />
+      </XStack>
+      <XStack
+        flexGrow={1}
+        flexBasis={MIN_PRICE_WIDTH * fontScale}
+        flexWrap="wrap"
+        justifyContent="flex-end"
+        columnGap={6}
+      >
+        {price.isCustomerPrice && <Badge tone="accent" label={t("common.yourPrice")} />}
+        <Text variant="strong">{formatMoney(price.unitCents)}</Text>
+      </XStack>
+    </XStack>
+  );
+}
+
 export function ProductRow({ variant, stock, isSelected, onPress }: ProductRowProps) {
   const translator = useTranslation();
-  const { t, formatMoney, language } = translator;
+  const { t, language } = translator;
   const keySpecs = describeKeySpecs(variant, translator);
   return (
     <Touchable onPress={onPress}>
@@ -42,15 +68,9 @@ export function ProductRow({ variant, stock, isSelected, onPress }: ProductRowPr
           </Text>
           <Text variant="code">{variant.articleNo}</Text>
           {keySpecs ? <Text variant="caption">{keySpecs}</Text> : null}
-          <XStack flexWrap="wrap" columnGap={8} marginTop={2}>
+          <XStack marginTop={2}>
             {variant.isActive ? (
-              <>
-                <StockLabel stock={stock} isCompact />
-                <XStack flexGrow={1} flexWrap="wrap" justifyContent="flex-end" columnGap={6} maxWidth="100%">
-                  {variant.price.isCustomerPrice && <Badge tone="accent" label={t("common.yourPrice")} />}
-                  <Text variant="strong">{formatMoney(variant.price.unitCents)}</Text>
-                </XStack>
-              </>
+              <StockAndPrice variant={variant} stock={stock} />
             ) : (
               <Badge tone="danger" label={t("products.discontinued")} />
             )}

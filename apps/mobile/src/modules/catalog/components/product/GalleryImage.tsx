@@ -1,5 +1,5 @@
-import { useTranslation } from "@luxkontor/i18n";
-import { Icon, Text, YStack } from "@luxkontor/ui";
+import { Icon, YStack } from "@luxkontor/ui";
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import LampCeiling from "lucide-react-native/icons/lamp-ceiling";
 
 import { useIsOnline } from "../../../../runtime/useRuntime";
@@ -12,12 +12,10 @@ export interface GalleryItem {
 }
 
 export function GalleryImage({ item, width, height }: { item: GalleryItem; width: number; height: number }) {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
-    <YStack aria-hidden alignItems="center" justifyContent="center" gap={8} width={width} height={height}>
-      <Icon icon={LampCeiling} color="text-muted" size={48} />
-      {!isOnline && <Text variant="caption">{t("catalog.imageOffline")}</Text>}
+    <YStack aria-hidden alignItems="center" justifyContent="center" width={width} height={height}>
+      <Icon icon={isOnline ? LampCeiling : CloudOff} color="text-muted" size={48} />
       {item.thumbnailUrl ? <ContainedImage url={item.thumbnailUrl} frameAspectRatio={width / height} /> : null}
       {/* The key repeats a failed download after a reconnect. */}
       <ContainedImage key={String(isOnline)} url={item.url} frameAspectRatio={width / height} />
