@@ -53,6 +53,11 @@ export const scanner = {
     de: "Keine Verbindung zum Server. Wir suchen den Code nach dem nächsten Abgleich erneut.",
     en: "The server cannot be reached. We will look for this code again after the next sync.",
   },
+  chooseVariant: { de: "Artikel auswählen", en: "Choose an item" },
+  ambiguousLabel: {
+    de: "Dieses Energielabel gilt für mehrere Artikel.",
+    en: "This energy label applies to several items.",
+  },
   editCode: { de: "Code bearbeiten", en: "Edit code" },
 
   found: { de: "{{name}} gefunden", en: "{{name}} found" },

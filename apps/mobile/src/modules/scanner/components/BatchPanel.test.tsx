@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
 import { DISCONTINUED_DOWNLIGHT, DOWNLIGHT, PANEL } from "../../../../../../dev/testing/seedValues";
+import { createProduct, storeCatalog } from "../../../../tests/support/catalogFactory";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { CODE_FIELD_LABEL, findHeading, scanCode, waitUntilOutOfView } from "../../../../tests/support/scanning";
 import { server } from "../../../../tests/support/server";
@@ -44,6 +45,20 @@ test("a discontinued item is not added and offers its successor", async () => {
   await pressControl("Add successor");
 
   expect(await screen.findByText("Review 1 item · €100.00")).toBeVisible();
+});
+
+test("an energy label of several variants adds the one that the user chooses", async () => {
+  const device = await createTestDevice(server);
+  const variants = [
+    { articleNo: "WL-BK", eprelId: "77" },
+    { articleNo: "WL-WH", eprelId: "77", priceDelta: "2.00" },
+  ];
+  await storeCatalog(device.context, [createProduct("WL", {}, variants)]);
+  await scanCode(await renderBatchMode({ device }), "https://eprel.ec.europa.eu/qr/77", { type: "qr" });
+
+  await pressControl(/WL-WH/);
+
+  expect(await screen.findByText("Review 1 item · €12.00")).toBeVisible();
 });
 
 test("the list survives a restart and moves to the cart in one tap", async () => {

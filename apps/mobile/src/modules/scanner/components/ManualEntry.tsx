@@ -1,14 +1,14 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { FONT_FAMILIES, IconButton, ListCard, Text, TextField, Touchable, YStack } from "@luxkontor/ui";
+import { FONT_FAMILIES, IconButton, TextField, YStack } from "@luxkontor/ui";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { useState } from "react";
 
-import { VariantSummary } from "../../products/components/VariantSummary";
 import { useCodeSuggestions } from "../hooks/useScanData";
 import type { ScanFlow } from "../hooks/useScanFlow";
 import { findCheckDigitError } from "../lib/gtin";
 import { MissNotice } from "./MissNotice";
 import { SyncIndicator } from "./ScanNotices";
+import { SuggestionList } from "./SuggestionList";
 
 /** A shorter number may be the start of an EAN-13, so its check digit is reported only after it is submitted. */
 const EAN_13_LENGTH = 13;
@@ -56,22 +56,7 @@ export function ManualEntry({ flow, autoFocus }: { flow: ScanFlow; autoFocus?: b
         }
       />
       {flow.isSyncing && <SyncIndicator />}
-      {suggestions.length > 0 && (
-        <ListCard>
-          {suggestions.map(({ variant, gtin }) => (
-            <Touchable key={variant.id} onPress={() => submitCode(gtin ?? variant.articleNo)}>
-              <YStack paddingHorizontal={14} paddingVertical={10}>
-                <VariantSummary variant={variant} thumbnailSize={48} />
-                {gtin ? (
-                  <Text variant="code" color="accent-text" marginLeft={60}>
-                    {gtin}
-                  </Text>
-                ) : null}
-              </YStack>
-            </Touchable>
-          ))}
-        </ListCard>
-      )}
+      <SuggestionList suggestions={suggestions} onSelect={submitCode} />
     </YStack>
   );
 }

@@ -16,6 +16,7 @@ import { ManualEntry } from "./ManualEntry";
 import { NoCameraLayout } from "./NoCameraLayout";
 import { RecentScansSheet } from "./RecentScansSheet";
 import { FoundLaterNotice, ScanHint } from "./ScanNotices";
+import { VariantChoiceSheet } from "./VariantChoiceSheet";
 
 interface ScannerProps {
   /** Shown at the top left. */
@@ -68,6 +69,9 @@ export function Scanner({ header, isBatchMode, target }: ScannerProps) {
         </Sheet>
       )}
       {sheetName === "recentScans" && <RecentScansSheet onSelect={flow.submitCode} onClose={closeSheet} />}
+      {sheetName === "variantChoice" && (
+        <VariantChoiceSheet variants={flow.ambiguousVariants} onSelect={flow.submitCode} onClose={closeSheet} />
+      )}
       {sheetName === "review" && <BatchReviewSheet target={target} onClose={closeSheet} />}
     </DarkTheme>
   );

@@ -12,6 +12,11 @@ describe("with a synced catalog", () => {
     await storeCatalog(device.context, [
       createProduct("SP", {}, [{ articleNo: "SP-1" }, { articleNo: "SP-2", ean: "212345678909" }]),
       createProduct("20123451"),
+      createProduct("WL", {}, [
+        { articleNo: "WL-WH", eprelId: "77" },
+        { articleNo: "WL-BK", eprelId: "77" },
+        { articleNo: "WL-AL", eprelId: "77", active: false },
+      ]),
     ]);
   });
 
@@ -40,6 +45,13 @@ describe("with a synced catalog", () => {
     const { match } = await resolveText(DOWNLIGHT.ean);
 
     expect(match.variant.price).toMatchObject({ unitCents: 8000, isCustomerPrice: true });
+  });
+
+  test("an energy label of several variants gives the active ones", async () => {
+    expect(await resolveText("https://eprel.ec.europa.eu/qr/77")).toMatchObject({
+      kind: "ambiguous",
+      variants: [{ articleNo: "WL-BK" }, { articleNo: "WL-WH" }],
+    });
   });
 
   test("an unknown URL causes a sync and is not fetched", async () => {

@@ -2,8 +2,9 @@ import { isApiError, isNetworkError } from "@luxkontor/api-client";
 
 import type { DataContext } from "../../../runtime/DataContext";
 import type { CodeMatch } from "../../products/data/findVariantByCode";
+import type { PricedVariant } from "../../products/data/pricedVariants";
 import { parseScanCode, parseShippingLabel } from "../lib/parseScanCode";
-import { lookUpScan, parseShareToken } from "./lookUpScan";
+import { findEnergyLabelVariants, lookUpScan, parseShareToken } from "./lookUpScan";
 import { recordScan } from "./recentScans";
 
 export interface ScanMiss {
@@ -13,7 +14,11 @@ export interface ScanMiss {
   isPending: boolean;
 }
 
-export type ScanResult = { kind: "match"; match: CodeMatch } | { kind: "sharedProject"; token: string } | ScanMiss;
+export type ScanResult =
+  | { kind: "match"; match: CodeMatch }
+  | { kind: "ambiguous"; variants: PricedVariant[] }
+  | { kind: "sharedProject"; token: string }
+  | ScanMiss;
 
 interface ScanRequest {
   text: string;
@@ -50,6 +55,9 @@ export async function resolveScan(context: DataContext, request: ScanRequest): P
     isCatalogUpdated = await updateCatalog(context);
     match = await lookUpScan(context, text);
   }
+
+  const variants = await findEnergyLabelVariants(context, text);
+  if (variants.length > 1) return { kind: "ambiguous", variants };
   await recordScan(context, { text, match, scannedAt });
   return match ? { kind: "match", match } : { kind: "miss", text, isPending: !isCatalogUpdated };
 }

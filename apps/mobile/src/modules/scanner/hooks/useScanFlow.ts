@@ -6,17 +6,20 @@ import { Keyboard } from "react-native";
 
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import type { CodeMatch } from "../../products/data/findVariantByCode";
+import type { PricedVariant } from "../../products/data/pricedVariants";
 import { getLocalizedName } from "../../products/lib/variantTexts";
 import type { ScanMiss, ScanResult } from "../data/resolveScan";
 import { formatScanText } from "../lib/scanText";
 import { useScanFeedback } from "./useScanFeedback";
 import { useScanLookup } from "./useScanLookup";
 
-export type SheetName = "entry" | "recentScans" | "review";
+export type SheetName = "entry" | "recentScans" | "review" | "variantChoice";
 
 export interface ScanFlow {
   sheetName: SheetName | null;
   miss: ScanMiss | null;
+  /** The options of the sheet "variantChoice". */
+  ambiguousVariants: PricedVariant[];
   isSyncing: boolean;
   submitCode: (text: string) => void;
   /** null closes the open sheet. */
@@ -31,11 +34,20 @@ export function useScanFlow(collectMatch: ((match: CodeMatch) => void) | undefin
   const showToast = useShowToast();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const [miss, setMiss] = useState<ScanMiss | null>(null);
+  const [ambiguousVariants, setAmbiguousVariants] = useState<PricedVariant[]>([]);
 
   function reportMiss(result: ScanMiss, isOutdated: boolean): void {
     playFeedback("error", t("scanner.notFound"));
     if (isOutdated) return showToast({ message: t("scanner.notFoundWithCode", { code: formatScanText(result.text) }) });
     setMiss(result);
+  }
+
+  function offerVariants(variants: PricedVariant[], isOutdated: boolean): void {
+    playFeedback("error", t("scanner.ambiguousLabel"));
+    if (isOutdated) return showToast({ message: t("scanner.ambiguousLabel") });
+    setMiss(null);
+    setAmbiguousVariants(variants);
+    setSheetName("variantChoice");
   }
 
   function openProduct({ variant, quantity }: CodeMatch): void {
@@ -45,6 +57,7 @@ export function useScanFlow(collectMatch: ((match: CodeMatch) => void) | undefin
 
   function handleResult(result: ScanResult, isOutdated: boolean): void {
     if (result.kind === "miss") return reportMiss(result, isOutdated);
+    if (result.kind === "ambiguous") return offerVariants(result.variants, isOutdated);
     if (result.kind === "match" && collectMatch) {
       if (!isOutdated) setMiss(null);
       return collectMatch(result.match);
@@ -70,5 +83,5 @@ export function useScanFlow(collectMatch: ((match: CodeMatch) => void) | undefin
   // A sheet is a modal, which would cover the next screen.
   useFocusEffect(useCallback(() => () => showSheet(null), [showSheet]));
 
-  return { sheetName, miss, isSyncing, submitCode, showSheet };
+  return { sheetName, miss, ambiguousVariants, isSyncing, submitCode, showSheet };
 }
