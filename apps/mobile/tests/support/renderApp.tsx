@@ -1,3 +1,4 @@
+import { NavigationIndependentTree } from "@react-navigation/native";
 import { fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions, View } from "react-native";
 
@@ -30,7 +31,9 @@ export async function renderApps(devices, options: RenderOptions) {
   devices.forEach((device) => prepareLaunch(device, options));
   const apps = devices.map(({ services }, index) => (
     <View key={index} testID="device">
-      <App services={services} />
+      <NavigationIndependentTree>
+        <App services={services} />
+      </NavigationIndependentTree>
     </View>
   ));
   await render(<View>{apps}</View>);

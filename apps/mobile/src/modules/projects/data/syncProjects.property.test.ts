@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
 import { PANEL } from "../../../../../../dev/testing/seedValues";
