@@ -2,7 +2,7 @@ import { useTranslation } from "@luxkontor/i18n";
 import { EmptyState, Icon, SearchField, Text, YStack } from "@luxkontor/ui";
 import SearchX from "lucide-react-native/icons/search-x";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { type PropsWithChildren, useRef, useState } from "react";
+import { type ComponentProps, useRef, useState } from "react";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { CardList } from "../../../components/CardList";
@@ -19,13 +19,21 @@ interface ProjectListProps {
 }
 
 /** The project's menu offers the same action without a gesture. */
-function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete: () => void }>) {
+function SwipeToDeleteRow({
+  onDelete,
+  onPress,
+  ...rowProps
+}: ComponentProps<typeof ProjectRow> & { onDelete: () => void }) {
   const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
+  // The row moves with the pointer, so the release of a swipe can also count as a press.
+  const isSwiping = useRef(false);
   return (
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={() => {
         swipeable.current?.close();
         onDelete();
@@ -39,7 +47,12 @@ function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete: () 
         </YStack>
       )}
     >
-      {children}
+      <ProjectRow
+        {...rowProps}
+        onPress={() => {
+          if (!isSwiping.current) onPress();
+        }}
+      />
     </Swipeable>
   );
 }
@@ -59,14 +72,13 @@ export function ProjectList({ projects, selectedProjectId, onSelect }: ProjectLi
         items={filterProjects(projects, searchText)}
         keyExtractor={(project) => project.id}
         renderRow={(project) => (
-          <SwipeToDelete onDelete={() => setSwipedProject(project)}>
-            <ProjectRow
-              project={project}
-              showsDetails
-              isSelected={project.id === selectedProjectId}
-              onPress={() => onSelect(project.id)}
-            />
-          </SwipeToDelete>
+          <SwipeToDeleteRow
+            project={project}
+            showsDetails
+            isSelected={project.id === selectedProjectId}
+            onPress={() => onSelect(project.id)}
+            onDelete={() => setSwipedProject(project)}
+          />
         )}
         ListEmptyComponent={
           <EmptyState icon={SearchX} title={t("projects.noMatchTitle")} message={t("projects.noMatchMessage")} />

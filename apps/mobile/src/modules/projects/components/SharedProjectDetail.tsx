@@ -1,5 +1,5 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Badge, Heading, Notice, Screen, Text, Touchable, XStack, YStack } from "@luxkontor/ui";
+import { Badge, Heading, MAX_CONTENT_WIDTH, Notice, Screen, Text, Touchable, XStack, YStack } from "@luxkontor/ui";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useMemo } from "react";
 
@@ -16,6 +16,8 @@ import { groupByRoom } from "../lib/roomGroups";
 import { MoveToCartButton } from "./MoveToCartButton";
 import { NoticeAction } from "./NoticeAction";
 import { RoomList } from "./RoomList";
+
+const COLUMN_STYLE = { alignSelf: "center", width: "100%", maxWidth: MAX_CONTENT_WIDTH } as const;
 
 function PriceRow({ unitCents, quantity }: { unitCents: number; quantity: number }) {
   const { t, formatMoney } = useTranslation();
@@ -80,10 +82,16 @@ export function SharedProjectDetail({ project }: { project: SharedProject }) {
   const origin = [project.companyName, t("projects.updatedAt", { time: formatDayAndTime(project.updatedAt) })];
 
   const cartLines = items.map(({ variantId, quantity }) => ({ variantId, quantity }));
-  const cartButton = <MoveToCartButton moveItems={(context) => addToCart(context, cartLines)} />;
+  const cartButton = (
+    <MoveToCartButton
+      moveItems={(context) => addToCart(context, cartLines)}
+      style={{ ...COLUMN_STYLE, maxWidth: MAX_CONTENT_WIDTH - 32 }}
+    />
+  );
   return (
     <Screen footer={items.length > 0 && cartButton}>
       <RoomList
+        style={COLUMN_STYLE}
         rooms={rooms}
         showsPrices={Boolean(totals)}
         renderItem={(item) => <SharedItemRow item={item} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from "@luxkontor/i18n";
 import { Badge, IconButton, Text, Touchable, XStack, YStack } from "@luxkontor/ui";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import { useWindowDimensions } from "react-native";
 
 import { useAppNavigation } from "../../../../navigation/useAppNavigation";
 import { useDataMutation } from "../../../../runtime/useDataMutation";
@@ -9,6 +10,8 @@ import { QuantityStepper } from "../../../pricing/components/QuantityStepper";
 import { VariantSummary } from "../../../products/components/VariantSummary";
 import { setItemQuantity } from "../../data/itemEdits";
 import type { ItemView } from "../../data/readProjectView";
+
+const SINGLE_ROW_MIN_WINDOW_WIDTH = 1100;
 
 interface ItemRowProps {
   projectId: string;
@@ -21,9 +24,21 @@ export function ItemRow({ projectId, item, onOpenMenu }: ItemRowProps) {
   const navigation = useAppNavigation();
   const quantityChange = useDataMutation(setItemQuantity);
   const { variant, unitPriceSnapshot, changedPriceCents } = item;
+  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_MIN_WINDOW_WIDTH;
+
+  const quantityAndAmount = (
+    <XStack flexWrap="wrap" gap={8} width={isSingleRow ? 280 : "100%"}>
+      <QuantityStepper
+        key={item.id}
+        value={item.quantity}
+        onChange={(quantity) => quantityChange.mutate({ projectId, itemId: item.id, quantity })}
+      />
+      <LineAmount unitCents={unitPriceSnapshot} quantity={item.quantity} />
+    </XStack>
+  );
   return (
     <YStack gap={10} paddingHorizontal={14} paddingVertical={12}>
-      <XStack alignItems="flex-start" marginRight={-14}>
+      <XStack alignItems={isSingleRow ? "center" : "flex-start"} marginRight={-14}>
         <YStack flex={1}>
           {variant ? (
             <Touchable onPress={() => navigation.push("Product", { articleNo: variant.articleNo })}>
@@ -36,6 +51,7 @@ export function ItemRow({ projectId, item, onOpenMenu }: ItemRowProps) {
             </>
           )}
         </YStack>
+        {isSingleRow && quantityAndAmount}
         <IconButton
           icon={EllipsisVertical}
           color="text-muted"
@@ -43,14 +59,7 @@ export function ItemRow({ projectId, item, onOpenMenu }: ItemRowProps) {
           onPress={onOpenMenu}
         />
       </XStack>
-      <XStack flexWrap="wrap" gap={8}>
-        <QuantityStepper
-          key={item.id}
-          value={item.quantity}
-          onChange={(quantity) => quantityChange.mutate({ projectId, itemId: item.id, quantity })}
-        />
-        <LineAmount unitCents={unitPriceSnapshot} quantity={item.quantity} />
-      </XStack>
+      {!isSingleRow && quantityAndAmount}
       {changedPriceCents !== null && (
         <YStack alignItems="flex-end">
           <Badge
