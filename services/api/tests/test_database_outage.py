@@ -2,7 +2,7 @@ import asyncio
 import struct
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import event, func, select
 from sqlalchemy.exc import DBAPIError
 
 from luxkontor.database import create_engine, create_session_factory, is_connection_error
@@ -38,6 +38,16 @@ async def test_refused_connection_answers_503(app, anonymous_client, monkeypatch
 
     assert response.status_code == 503
     assert response.json()["error"]["code"] == "service_unavailable"
+
+
+async def test_connection_that_closes_during_its_setup_answers_503(app, anonymous_client, monkeypatch, settings):
+    engine = create_engine(settings.database_url)
+    event.listen(engine.sync_engine, "connect", lambda _, entry: entry.driver_connection.terminate(), insert=True)
+    monkeypatch.setattr(app.state, "session_factory", create_session_factory(engine))
+
+    response = await anonymous_client.get("/health")
+
+    assert response.status_code == 503
 
 
 async def test_pool_replaces_connection_that_was_closed_while_idle(settings, session_factory):

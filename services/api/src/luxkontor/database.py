@@ -7,7 +7,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from asyncpg import InsufficientResourcesError, OperatorInterventionError, PostgresConnectionError
+from asyncpg import InsufficientResourcesError, InterfaceError, OperatorInterventionError, PostgresConnectionError
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, event, make_url, text
@@ -25,6 +25,7 @@ ADVISORY_LOCK_STATEMENT = text("SELECT pg_advisory_xact_lock(hashtextextended(:l
 CONNECTION_ERRORS = (
     OSError,
     InsufficientResourcesError,
+    InterfaceError,
     OperatorInterventionError,
     PoolTimeoutError,
     PostgresConnectionError,
@@ -64,8 +65,9 @@ class Base(DeclarativeBase):
 def is_connection_error(error: Exception) -> bool:
     """Return True if the operation that raised error can succeed unchanged at a later time."""
     if isinstance(error, DBAPIError):
-        return error.connection_invalidated or isinstance(error.driver_exception, CONNECTION_ERRORS)
-    return isinstance(error, CONNECTION_ERRORS)
+        return error.connection_invalidated or is_connection_error(error.driver_exception)
+    # asyncpg raises InterfaceError for a closed connection, and a subclass that is a ValueError for invalid arguments.
+    return isinstance(error, CONNECTION_ERRORS) and not isinstance(error, ValueError)
 
 
 def _reject_closed_connection(connection: object, entry: ConnectionPoolEntry, proxy: object) -> None:
