@@ -52,7 +52,7 @@ export const cart = {
     de: "Name und Preis folgen mit der nächsten Katalogaktualisierung.",
     en: "Its name and price follow with the next catalog update.",
   },
-  backorder: { de: "{{quantity}} als Nachlieferung, Termin offen", en: "{{quantity}} on backorder, no date yet" },
+  backorder: { de: "{{quantity}} als Nachlieferung, Termin\u00a0offen", en: "{{quantity}} on backorder, no date yet" },
   backorderWithDate: { de: "{{quantity}} als Nachlieferung ab {{day}}", en: "{{quantity}} on backorder, due {{day}}" },
   grossTotal: { de: "Gesamt inkl. MwSt.", en: "Total incl. VAT" },
   checkout: { de: "Zur Kasse", en: "Checkout" },

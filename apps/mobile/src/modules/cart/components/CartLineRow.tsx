@@ -50,11 +50,13 @@ function LineControls({ line: { variant, quantity }, getStock, onChangeQuantity,
         <LineAmount unitCents={variant.price.unitCents} quantity={quantity} />
       </XStack>
       <XStack justifyContent="space-between" gap={12}>
-        {backorder.backorderQuantity > 0 ? (
-          <BackorderLabel backorder={backorder} />
-        ) : (
-          <StockLabel stock={stock} isCompact />
-        )}
+        <YStack flex={1} paddingVertical={10}>
+          {backorder.backorderQuantity > 0 ? (
+            <BackorderLabel backorder={backorder} />
+          ) : (
+            <StockLabel stock={stock} isCompact />
+          )}
+        </YStack>
         <Touchable onPress={onChangeVariant} style={{ justifyContent: "center", minHeight: 48, maxWidth: "50%" }}>
           <Text variant="label" color="accent-text">
             {t("cart.changeVariant")}
