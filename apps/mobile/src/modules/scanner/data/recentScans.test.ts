@@ -3,8 +3,8 @@ import { DOWNLIGHT, UNKNOWN_EAN } from "../../../../../../dev/testing/seedValues
 import { createProduct, storeCatalog } from "../../../../tests/support/catalogFactory";
 import { server } from "../../../../tests/support/server";
 import { signInAs } from "../../../../tests/support/sessions";
-import { acknowledgeScans, clearRecentScans, readRecentScans } from "./recentScans";
-import { resolveScan } from "./resolveScan";
+import { lookUpScan } from "./lookUpScan";
+import { acknowledgeScans, clearRecentScans, readRecentScans, recordScan } from "./recentScans";
 
 let device;
 
@@ -14,7 +14,10 @@ beforeEach(async () => {
 });
 
 async function scanOffline(...texts) {
-  for (const text of texts) await resolveScan(device.context, { text, isOnline: false });
+  for (const text of texts) {
+    const match = await lookUpScan(device.context, text);
+    await recordScan(device.context, { text, match, scannedAt: new Date().toISOString() });
+  }
 }
 
 async function readStatuses() {
@@ -31,6 +34,12 @@ test("a code missed offline is pending", async () => {
   await scanOffline(DOWNLIGHT.ean);
 
   expect(await readStatuses()).toEqual(["2000001500019: pending"]);
+});
+
+test("text that no catalog can match is not recorded", async () => {
+  await scanOffline("https://example.com/contact");
+
+  expect(await readStatuses()).toEqual([]);
 });
 
 test("pending codes are looked up again after the next sync", async () => {

@@ -3,6 +3,7 @@ import type { DataContext } from "../../../runtime/DataContext";
 import type { CodeMatch } from "../../products/data/findVariantByCode";
 import { readPricedVariants } from "../../products/data/pricedVariants";
 import { readCatalogSyncState } from "../../products/data/syncCatalog";
+import { canIdentifyVariant } from "../lib/parseScanCode";
 import { lookUpScan } from "./lookUpScan";
 
 /** Applies to hits and misses separately, so that a long batch does not displace a code that waits for a sync. */
@@ -28,6 +29,7 @@ interface ScanRow {
 }
 
 export async function recordScan({ ownerId, writeData }: DataContext, { text, match, scannedAt }: Scan): Promise<void> {
+  if (!canIdentifyVariant(text)) return;
   const matchColumns = { variant_id: match?.variant.id ?? null, quantity: match?.quantity ?? null };
   await writeData(["scans"], async (transaction) => {
     await insertRows(transaction, "recent_scans", [

@@ -3,9 +3,8 @@ import { isApiError, isNetworkError } from "@luxkontor/api-client";
 import type { DataContext } from "../../../runtime/DataContext";
 import type { CodeMatch } from "../../products/data/findVariantByCode";
 import type { PricedVariant } from "../../products/data/pricedVariants";
-import { parseScanCode, parseShippingLabel } from "../lib/parseScanCode";
+import { canIdentifyVariant } from "../lib/parseScanCode";
 import { findEnergyLabelVariants, lookUpScan, parseShareToken } from "./lookUpScan";
-import { recordScan } from "./recentScans";
 
 export interface ScanMiss {
   kind: "miss";
@@ -38,14 +37,13 @@ async function updateCatalog(context: DataContext): Promise<boolean> {
   }
 }
 
-/** Looks text up, after a miss once more in the updated catalog, and adds it to the recent scans. */
+/** Looks text up, and after a miss once more in the updated catalog. */
 export async function resolveScan(context: DataContext, request: ScanRequest): Promise<ScanResult> {
   const { text, isOnline, onSyncStart } = request;
   const token = parseShareToken(context, text);
   if (token) return { kind: "sharedProject", token };
-  if (parseScanCode(text).length === 0 && !parseShippingLabel(text)) return { kind: "miss", text, isPending: false };
+  if (!canIdentifyVariant(text)) return { kind: "miss", text, isPending: false };
 
-  const scannedAt = new Date().toISOString();
   let match = await lookUpScan(context, text);
   let isCatalogUpdated = false;
   if (!match && isOnline) {
@@ -58,6 +56,5 @@ export async function resolveScan(context: DataContext, request: ScanRequest): P
 
   const variants = await findEnergyLabelVariants(context, text);
   if (variants.length > 1) return { kind: "ambiguous", variants };
-  await recordScan(context, { text, match, scannedAt });
   return match ? { kind: "match", match } : { kind: "miss", text, isPending: !isCatalogUpdated };
 }

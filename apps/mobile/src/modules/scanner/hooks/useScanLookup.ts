@@ -3,10 +3,12 @@ import { useCallback, useRef, useState } from "react";
 import { useDataMutation } from "../../../runtime/useDataMutation";
 import { useIsOnline } from "../../../runtime/useRuntime";
 import { useTrackEvent } from "../../analytics/hooks/useTrackEvent";
+import { recordScan } from "../data/recentScans";
 import { resolveScan, type ScanResult } from "../data/resolveScan";
 
 interface LookupRequest {
   text: string;
+  scannedAt: string;
 }
 
 interface ScanLookup {
@@ -24,13 +26,17 @@ export function useScanLookup(onResult: (result: ScanResult, isOutdated: boolean
   const currentRequest = useRef<LookupRequest | null>(null);
   const [syncingRequest, setSyncingRequest] = useState<LookupRequest | null>(null);
 
+  const recording = useDataMutation(recordScan);
   const lookup = useDataMutation(
     (context, request: LookupRequest) =>
-      resolveScan(context, { ...request, isOnline, onSyncStart: () => setSyncingRequest(request) }),
+      resolveScan(context, { text: request.text, isOnline, onSyncStart: () => setSyncingRequest(request) }),
     {
       onSuccess(result, request) {
         trackEvent("code_scanned", { resultCount: result.kind === "miss" ? 0 : 1 });
         onResult(result, request !== currentRequest.current);
+        // The write comes last, so that it neither delays the result nor prevents it by failing.
+        if (result.kind === "match") recording.mutate({ ...request, match: result.match });
+        if (result.kind === "miss") recording.mutate({ ...request, match: null });
       },
     },
   );
@@ -40,7 +46,7 @@ export function useScanLookup(onResult: (result: ScanResult, isOutdated: boolean
   }, []);
 
   function submitCode(text: string): void {
-    currentRequest.current = { text };
+    currentRequest.current = { text, scannedAt: new Date().toISOString() };
     lookup.mutate(currentRequest.current);
   }
 

@@ -60,3 +60,8 @@ export function parseShippingLabel(text: string): { gtin: string; count: number 
   const count = Number(/^\d{1,8}$/.exec(findGs1Value(elements, "37") ?? "")?.[0]);
   return gtin && count > 0 ? { gtin, count } : null;
 }
+
+/** Returns false for text that no catalog can match, such as an unrelated URL. */
+export function canIdentifyVariant(text: string): boolean {
+  return parseScanCode(text).length > 0 || parseShippingLabel(text) !== null;
+}

@@ -198,6 +198,17 @@ describe("manual entry", () => {
   });
 });
 
+test("the recent scans are cleared after a confirmation", async () => {
+  await scanCode(await renderScanner(), PANEL.ean);
+  await dismissProduct("LED panel Plano 625");
+  await pressControl("Recent scans");
+
+  await pressControl("Clear history");
+  await pressControl("Delete");
+
+  expect(await screen.findByText("No scans yet")).toBeOnTheScreen();
+});
+
 test("a product URL from the phone's own camera opens the product", async () => {
   const { services } = await renderApp();
 
