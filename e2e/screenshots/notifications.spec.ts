@@ -12,7 +12,7 @@ test("banner, inbox and settings", async ({ app, page, server }) => {
   await server.setOrderStatus(user.confirmedOrderId, "shipped");
   const dismissButton = app.getControl(t("notifications.dismissBanner"));
   // The banner stays while it has the focus.
-  await app.getControl(new RegExp(`^${t("notifications.bannerLabel", { title: ".+", body: "" })}`)).focus();
+  await dismissButton.press("Shift+Tab");
   await captureScreen(page, "notification-banner");
   await dismissButton.click();
 

@@ -51,4 +51,8 @@ export const dashboard = {
   startProject: { de: "Erstes Projekt anlegen", en: "Start your first project" },
 
   allNotifications: { de: "Alle Mitteilungen", en: "All notifications" },
+
+  featuredTitle: { de: "Aus dem Sortiment", en: "From our range" },
+  allProducts: { de: "Alle Produkte im Katalog", en: "All products in the catalog" },
+  netPrice: { de: "{{price}} netto", en: "{{price}} net" },
 } satisfies Messages;

@@ -25,7 +25,6 @@ export const notifications = {
   promptAccept: { de: "Erlauben", en: "Allow" },
   promptDecline: { de: "Nein, danke", en: "No, thanks" },
 
-  bannerLabel: { de: "Mitteilung: {{title}}. {{body}}", en: "Notification: {{title}}. {{body}}" },
   dismissBanner: { de: "Mitteilung ausblenden", en: "Dismiss notification" },
   newCount: { de: "{{count}} neue Mitteilungen", en: "{{count}} new notifications" },
 

@@ -11,14 +11,17 @@ interface HintCardProps {
   title: string;
   message: string;
   tone?: Tone;
+  /** Puts the actions beside the text. */
+  isWide?: boolean;
 }
 
 /** The counterpart of EmptyState for one section of a screen. Its children are the next actions. */
-export function HintCard({ icon, title, message, tone = "accent", children }: PropsWithChildren<HintCardProps>) {
+export function HintCard(props: PropsWithChildren<HintCardProps>) {
+  const { icon, title, message, tone = "accent", isWide, children } = props;
   const { color, background } = TONE_COLORS[tone];
   return (
-    <Card gap={12}>
-      <XStack alignItems="flex-start" gap={12}>
+    <Card flexDirection={isWide ? "row" : "column"} gap={12}>
+      <XStack flex={isWide ? 1 : undefined} alignItems="flex-start" gap={12}>
         <YStack padding={12} borderRadius="control" backgroundColor={background}>
           <Icon icon={icon} color={color} size={24} />
         </YStack>

@@ -7,7 +7,7 @@ export function Columns({ minWidth, children }: PropsWithChildren<{ minWidth: nu
   const { fontScale } = useWindowDimensions();
   const columns = Children.toArray(children).filter(isValidElement);
   return (
-    <XStack flexWrap="wrap" alignItems="stretch" gap={16}>
+    <XStack flexWrap="wrap" alignItems="stretch" columnGap={24} rowGap={12}>
       {columns.map((column) => (
         <YStack key={column.key} flexGrow={1} flexShrink={1} flexBasis={minWidth * fontScale}>
           {column}

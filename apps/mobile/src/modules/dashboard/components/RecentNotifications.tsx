@@ -1,10 +1,10 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { HintCard } from "@luxkontor/ui";
+import { HintCard, ListSkeleton } from "@luxkontor/ui";
 import Bell from "lucide-react-native/icons/bell";
 
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { NotificationRow } from "../../notifications/components/NotificationRow";
-import { useNotifications } from "../../notifications/hooks/useNotifications";
+import { useIsInboxLoading, useNotifications } from "../../notifications/hooks/useNotifications";
 import { useOpenNotification } from "../../notifications/hooks/useOpenNotification";
 import { RECENT_ITEM_COUNT, RecentSection } from "./RecentSection";
 
@@ -13,6 +13,10 @@ export function RecentNotifications() {
   const navigation = useAppNavigation();
   const openNotification = useOpenNotification();
   const notificationsQuery = useNotifications(RECENT_ITEM_COUNT);
+  const isLoading = useIsInboxLoading();
+  const emptyState = (
+    <HintCard icon={Bell} title={t("notifications.emptyTitle")} message={t("notifications.emptyMessage")} />
+  );
   return (
     <RecentSection
       title={t("notifications.title")}
@@ -20,16 +24,9 @@ export function RecentNotifications() {
       onShowAll={() => navigation.navigate("Notifications")}
       query={notificationsQuery}
       renderRow={(item) => (
-        <NotificationRow key={item.id} notification={item} showsDay onPress={() => openNotification(item)} />
+        <NotificationRow key={item.id} notification={item} isCompact onPress={() => openNotification(item)} />
       )}
-      emptyState={
-        <HintCard
-          icon={Bell}
-          tone="neutral"
-          title={t("notifications.emptyTitle")}
-          message={t("notifications.emptyMessage")}
-        />
-      }
+      emptyState={isLoading ? <ListSkeleton rowCount={2} /> : emptyState}
     />
   );
 }

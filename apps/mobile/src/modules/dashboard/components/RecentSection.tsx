@@ -1,9 +1,9 @@
-import { useTranslation } from "@luxkontor/i18n";
-import { Button, Card, ListCard, ListSkeleton, Section } from "@luxkontor/ui";
+import { Card, ListCard, ListSkeleton, Section } from "@luxkontor/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
 import { ErrorState } from "../../../components/ErrorState";
+import { ShowAllButton } from "./ShowAllButton";
 
 export const RECENT_ITEM_COUNT = 3;
 
@@ -31,24 +31,13 @@ function RecentItems<Item>({ query, renderRow, emptyState }: RecentItemsProps<It
     );
   }
   if (query.data.length === 0) return emptyState;
-  return <ListCard>{query.data.slice(0, RECENT_ITEM_COUNT).map(renderRow)}</ListCard>;
+  return <ListCard>{query.data.map(renderRow)}</ListCard>;
 }
 
 export function RecentSection<Item>({ title, showAllLabel, onShowAll, ...itemsProps }: RecentSectionProps<Item>) {
-  const { t } = useTranslation();
   const hasItems = Boolean(itemsProps.query.data?.length);
-  // The negative margin keeps the heading at one height, with and without the touch target beside it.
-  const showAllButton = (
-    <Button
-      variant="link"
-      label={t("common.all")}
-      aria-label={showAllLabel}
-      onPress={onShowAll}
-      style={{ marginVertical: -4, marginRight: -8 }}
-    />
-  );
   return (
-    <Section title={title} trailing={hasItems && showAllButton}>
+    <Section title={title} trailing={hasItems && <ShowAllButton label={showAllLabel} onPress={onShowAll} />}>
       <RecentItems {...itemsProps} />
     </Section>
   );

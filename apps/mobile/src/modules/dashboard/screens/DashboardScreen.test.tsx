@@ -97,10 +97,18 @@ test("an order tile and the bell follow a status change, and the tile opens its 
   expect(await screen.findByText("1 × Downlight Arlo 150")).toBeVisible();
 });
 
+test("a product tile opens its product", async () => {
+  await renderApp();
+
+  await pressControl(/^High bay Tero/);
+
+  expect(await screen.findByRole("button", { name: /^Add to cart/ })).toBeVisible();
+});
+
 test("a tablet also lists the latest notifications", async () => {
   await renderApp({ device: (await createOrderingDevice()).device, width: 1180 });
 
-  await pressControl(/^Order received/);
+  await pressControl(/Order received/);
 
   expect(await screen.findByText("1 × Downlight Arlo 150")).toBeVisible();
 });

@@ -7,13 +7,14 @@ import { PushPermissionPrompt } from "../../notifications/components/PushPermiss
 import { CatalogSyncStatus } from "../../products/components/CatalogSyncStatus";
 import { Columns } from "../components/Columns";
 import { DashboardHeader } from "../components/DashboardHeader";
+import { FeaturedProducts } from "../components/FeaturedProducts";
 import { RecentNotifications } from "../components/RecentNotifications";
 import { RecentOrders } from "../components/RecentOrders";
 import { RecentProjects } from "../components/RecentProjects";
 import { QuickOrderTile, ScanTile, SearchTile } from "../components/ShortcutTiles";
 
-const PHONE_CONTENT_STYLE = { gap: 12, paddingTop: 12 };
-const TABLET_CONTENT_STYLE = { gap: 20, maxWidth: 1280, padding: 32 };
+const PHONE_CONTENT_STYLE = { gap: 12, padding: 16, paddingTop: 12 };
+const TABLET_CONTENT_STYLE = { gap: 16, maxWidth: 1400, padding: 32, paddingVertical: 20 };
 const MIN_COLUMN_WIDTH = 300;
 
 function PhoneSections() {
@@ -25,6 +26,7 @@ function PhoneSections() {
       </YStack>
       <RecentOrders />
       <RecentProjects />
+      <FeaturedProducts screenMargin={PHONE_CONTENT_STYLE.padding} />
     </YStack>
   );
 }
@@ -32,7 +34,7 @@ function PhoneSections() {
 function TabletSections() {
   const user = useCurrentUser();
   return (
-    <YStack gap={16}>
+    <YStack gap={12}>
       <Columns minWidth={MIN_COLUMN_WIDTH}>
         <ScanTile />
         <SearchTile />
@@ -44,6 +46,7 @@ function TabletSections() {
         <RecentProjects />
         {user && <RecentNotifications />}
       </Columns>
+      <FeaturedProducts screenMargin={TABLET_CONTENT_STYLE.padding} />
     </YStack>
   );
 }

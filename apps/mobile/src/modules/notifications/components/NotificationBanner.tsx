@@ -45,7 +45,6 @@ export function NotificationBanner({ notification, count, onPress, onDismiss }: 
           <DarkTheme>
             <XStack borderWidth={1} borderColor="border" borderRadius={20} backgroundColor="surface-muted">
               <Touchable
-                aria-label={t("notifications.bannerLabel", { title, body })}
                 onPress={onPress}
                 onFocus={() => setHasFocus(true)}
                 onBlur={() => setHasFocus(false)}

@@ -30,7 +30,7 @@ describe("banner", () => {
     await renderApp({ device });
     await server.setOrderStatus(order.id, "confirmed");
 
-    await pressControl(/^Notification: Order confirmed/);
+    await pressControl(/^Order confirmed/);
 
     expect(await screen.findByText(ORDER_LINE)).toBeVisible();
     await waitFor(() => expect(push.badgeCount).toBe(0));
@@ -41,7 +41,7 @@ describe("banner", () => {
     await server.placeOrder(user);
     await renderApp({ device });
 
-    await pressControl(/^Notification: 2 new notifications/);
+    await pressControl(/^2 new notifications/);
 
     expect(await screen.findByText("3 unread")).toBeVisible();
   });

@@ -4,9 +4,8 @@ import Package from "lucide-react-native/icons/package";
 import Tag from "lucide-react-native/icons/tag";
 
 import { STATUS_APPEARANCE } from "../../orders/components/statusAppearance";
-import { useOrder } from "../../orders/hooks/useOrders";
 import type { Notification } from "../data/notifications";
-import { getOrderId } from "../lib/getOrderId";
+import { useNotificationOrder } from "../hooks/useNotifications";
 
 export const KIND_ICONS: Record<Notification["kind"], IconSource> = {
   order_status: Package,
@@ -16,7 +15,7 @@ export const KIND_ICONS: Record<Notification["kind"], IconSource> = {
 
 /** Returns the icon of the status that the notification reports, or else that of its kind. */
 function useNotificationIcon(notification: Notification): IconSource {
-  const timeline = useOrder(getOrderId(notification) ?? "").data?.timeline ?? [];
+  const timeline = useNotificationOrder(notification)?.timeline ?? [];
   // A transition creates its notification first and its timeline entry right after it.
   const entry = timeline.find(({ at }) => Date.parse(at) >= Date.parse(notification.at));
   return entry ? STATUS_APPEARANCE[entry.status].icon : KIND_ICONS[notification.kind];

@@ -1,5 +1,5 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Button, HintCard, XStack } from "@luxkontor/ui";
+import { Button, HintCard, useIsTablet, XStack } from "@luxkontor/ui";
 import BellRing from "lucide-react-native/icons/bell-ring";
 
 import { useDataMutation } from "../../../runtime/useDataMutation";
@@ -11,6 +11,7 @@ import { usePushPermission } from "../hooks/usePushPermission";
 /** Offers the system prompt once, to a signed-in user who was never asked and whose main switch is on. */
 export function PushPermissionPrompt() {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const user = useCurrentUser();
   const state = usePushPermission();
   const isEnabled = useNotificationSettings().data?.enabled;
@@ -19,11 +20,15 @@ export function PushPermissionPrompt() {
 
   if (!user || user.rejectedAt || !isEnabled || state?.permission !== "requestable" || state.wasAsked) return null;
   return (
-    <HintCard icon={BellRing} title={t("notifications.promptTitle")} message={t("notifications.permissionBenefit")}>
+    <HintCard
+      isWide={isTablet}
+      icon={BellRing}
+      title={t("notifications.promptTitle")}
+      message={t("notifications.permissionBenefit")}
+    >
       <XStack flexWrap="wrap" justifyContent="flex-end" columnGap={20}>
         <Button variant="link" label={t("notifications.promptDecline")} onPress={declineOffer.mutate} />
         <Button
-          variant="secondary"
           label={t("notifications.promptAccept")}
           isLoading={requestPermission.isPending}
           onPress={requestPermission.mutate}

@@ -10,14 +10,18 @@ import { updateTray } from "./tray";
 
 const storedHasSynced = defineStoredValue<boolean>("notifications.hasSynced");
 
+export async function hasSyncedNotifications({ database, ownerId }: DataContext): Promise<boolean> {
+  return (await storedHasSynced.readValue(database, ownerId)) ?? false;
+}
+
 /** Sends the read state and fills the inbox. It is the only writer of inbox entries, and shows none of them. */
 export async function syncNotifications(context: DataContext): Promise<void> {
-  const { api, database, ownerId, user } = context;
+  const { api, ownerId, user } = context;
   if (!user) return;
   await sendUnsentReads(context);
 
   const installationId = await getInstallationId(context);
-  const isFirstSync = !(await storedHasSynced.readValue(database, ownerId));
+  const isFirstSync = !(await hasSyncedNotifications(context));
   const changedCollapseIds = new Set<string>();
   await pullChangeFeed(context, {
     topic: "notifications",
@@ -34,6 +38,8 @@ export async function syncNotifications(context: DataContext): Promise<void> {
     },
   });
 
-  if (isFirstSync) await context.writeData([], (transaction) => storedHasSynced.writeValue(transaction, ownerId, true));
+  if (isFirstSync) {
+    await context.writeData(["notifications"], (transaction) => storedHasSynced.writeValue(transaction, ownerId, true));
+  }
   if (changedCollapseIds.size > 0) await updateTray(context, changedCollapseIds);
 }

@@ -5,7 +5,7 @@ import { ErrorState } from "../../../components/ErrorState";
 import { useCurrentUser } from "../../auth/hooks/useCurrentUser";
 import { GuestNotice } from "../components/GuestNotice";
 import { InboxList } from "../components/InboxList";
-import { useNotifications } from "../hooks/useNotifications";
+import { useIsInboxLoading, useNotifications } from "../hooks/useNotifications";
 
 const PAGE_SIZE = 100;
 
@@ -13,6 +13,7 @@ export function NotificationsScreen() {
   const user = useCurrentUser();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data: notifications, error, refetch } = useNotifications(limit);
+  const isLoading = useIsInboxLoading();
 
   function loadNextPage(): void {
     if (notifications?.length === limit) setLimit(limit + PAGE_SIZE);
@@ -22,7 +23,7 @@ export function NotificationsScreen() {
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   return (
     <Screen>
-      {notifications ? (
+      {notifications && !isLoading ? (
         <InboxList notifications={notifications} onEndReached={loadNextPage} />
       ) : (
         <ScrollContent>
