@@ -143,13 +143,13 @@ test("the inbox is readable offline and can be marked as read", async () => {
 describe("settings", () => {
   async function openSettings() {
     await renderApp({ device, path: "notifications/settings" });
-    return screen.findByRole("switch", { name: "Receive notifications" });
+    return screen.findByLabelText("Receive notifications");
   }
 
   test("a switch is saved for the account", async () => {
     await openSettings();
 
-    await fireEvent(screen.getByRole("switch", { name: "News" }), "valueChange", true);
+    await fireEvent(screen.getByLabelText("News"), "valueChange", true);
 
     await waitFor(async () => expect((await user.api.GET("/me/notification-settings")).data.news).toBe(true));
   });
