@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from "expo";
 import * as Notifications from "expo-notifications";
 import { AppState, Platform } from "react-native";
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import type { ChannelNames, PushData, PushPermission, PushService } from "./PushService";
 
@@ -9,17 +9,19 @@ const TOKEN_TIMEOUT_MS = 10_000;
 // On Android, a push that FCM has put in the tray has this prefix and its tag as the identifier.
 const FOREIGN_IDENTIFIER_PATTERN = /^expo-notifications:\/\/foreign_notifications\?tag=([^&]+)/;
 
-const pushDataSchema = z.object({
-  id: z.guid(),
-  userId: z.guid(),
-  kind: z.enum(["order_status", "price_update", "news"]),
-  targetId: z.nullish(z.guid()),
+const uuidSchema = v.pipe(v.string(), v.uuid());
+const pushDataSchema = v.object({
+  id: uuidSchema,
+  userId: uuidSchema,
+  kind: v.picklist(["order_status", "price_update", "news"]),
+  targetId: v.nullish(uuidSchema),
 });
 
 const isAppActive = (): boolean => AppState.currentState === "active";
 
 function parsePushData({ request }: Notifications.Notification): PushData | null {
-  return pushDataSchema.safeParse(request.content.data).data ?? null;
+  const result = v.safeParse(pushDataSchema, request.content.data);
+  return result.success ? result.output : null;
 }
 
 function getCollapseId({ request }: Notifications.Notification): string {

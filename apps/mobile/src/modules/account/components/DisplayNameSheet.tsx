@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useTranslation } from "@luxkontor/i18n";
 import { useForm } from "react-hook-form";
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { FormSheet } from "../../../components/FormSheet";
 import { FormTextField } from "../../../components/FormTextField";
@@ -10,11 +10,11 @@ import { updateDisplayName } from "../data/profile";
 
 const MAX_DISPLAY_NAME_LENGTH = 100;
 
-const formSchema = z.object({ displayName: z.string().check(z.trim(), z.minLength(1, "account.nameRequired")) });
+const formSchema = v.object({ displayName: v.pipe(v.string(), v.trim(), v.nonEmpty("account.nameRequired")) });
 
 export function DisplayNameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName } });
+  const form = useForm({ resolver: valibotResolver(formSchema), defaultValues: { displayName } });
   const saveName = useDataMutation(updateDisplayName, { onSuccess: onClose, onError: undefined });
   const submitForm = (): void => void form.handleSubmit((values) => saveName.mutate(values.displayName))();
 

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useTranslation } from "@luxkontor/i18n";
 import { useForm } from "react-hook-form";
 
@@ -20,7 +20,10 @@ interface AddressFormSheetProps {
 
 export function AddressFormSheet({ address, onSaved, onClose }: AddressFormSheetProps) {
   const { t } = useTranslation();
-  const form = useForm<AddressFields>({ resolver: zodResolver(addressSchema), defaultValues: address ?? EMPTY_FIELDS });
+  const form = useForm<AddressFields>({
+    resolver: valibotResolver(addressSchema),
+    defaultValues: address ?? EMPTY_FIELDS,
+  });
   const saveAddress = useDataMutation(
     (context, fields: AddressFields) =>
       address ? updateAddress(context, address.id, fields) : createAddress(context, fields),

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
 import { server } from "../../../../tests/support/server";
 import { addressSchema } from "../lib/addressSchema";
@@ -34,9 +36,9 @@ test.each([
   [{ country: "AT" }, "addresses.zipInvalid"],
   [{ country: "N" }, "addresses.countryCodeInvalid"],
 ])("the form refuses %j", (changes, messageKey) => {
-  expect(addressSchema.safeParse({ ...FIELDS, ...changes }).error.issues).toMatchObject([{ message: messageKey }]);
+  expect(v.safeParse(addressSchema, { ...FIELDS, ...changes }).issues).toMatchObject([{ message: messageKey }]);
 });
 
 test("the form accepts another country's postcode and a lower-case country code", () => {
-  expect(addressSchema.parse({ ...FIELDS, zip: "1012 AB", country: "nl" })).toMatchObject({ country: "NL" });
+  expect(v.parse(addressSchema, { ...FIELDS, zip: "1012 AB", country: "nl" })).toMatchObject({ country: "NL" });
 });

@@ -1,5 +1,5 @@
 import type { MessageKey } from "@luxkontor/i18n";
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 /** The limits of the API's AddressFields. */
 export const ADDRESS_MAX_LENGTHS = { label: 80, street: 120, zip: 12, city: 80, country: 2 };
@@ -15,19 +15,22 @@ export function findNamedCountry(code: string): (typeof NAMED_COUNTRIES)[number]
   return NAMED_COUNTRIES.find((country) => country.code === code);
 }
 
-const requireText = (messageKey: MessageKey) => z.string().check(z.trim(), z.minLength(1, messageKey));
+const requireText = (messageKey: MessageKey) => v.pipe(v.string(), v.trim(), v.nonEmpty(messageKey));
 
-export const addressSchema = z
-  .object({
+export const addressSchema = v.pipe(
+  v.object({
     label: requireText("addresses.labelRequired"),
     street: requireText("addresses.streetRequired"),
     zip: requireText("addresses.zipInvalid"),
     city: requireText("addresses.cityRequired"),
-    country: z.string().check(z.trim(), z.toUpperCase(), z.regex(/^[A-Z]{2}$/, "addresses.countryCodeInvalid")),
-  })
-  .check(
-    z.refine(({ country, zip }) => findNamedCountry(country)?.zipPattern.test(zip) ?? true, {
-      path: ["zip"],
-      error: "addresses.zipInvalid",
-    }),
-  );
+    country: v.pipe(v.string(), v.trim(), v.toUpperCase(), v.regex(/^[A-Z]{2}$/, "addresses.countryCodeInvalid")),
+  }),
+  v.forward(
+    v.partialCheck(
+      [["country"], ["zip"]],
+      ({ country, zip }) => findNamedCountry(country)?.zipPattern.test(zip) ?? true,
+      "addresses.zipInvalid",
+    ),
+    ["zip"],
+  ),
+);

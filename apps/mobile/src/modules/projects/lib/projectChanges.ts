@@ -1,30 +1,30 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { PROJECT_STATUSES, type ProjectContent, type ProjectItem } from "./project";
 
 const TEXT_FIELDS = ["name", "clientName", "site", "notes"] as const;
 
-const room = z.nullable(z.string());
-const status = z.enum(PROJECT_STATUSES);
-const itemFields = { itemId: z.string(), variantId: z.string(), room };
+const room = v.nullable(v.string());
+const status = v.picklist(PROJECT_STATUSES);
+const itemFields = { itemId: v.string(), variantId: v.string(), room };
 
-const changeSchema = z.union([
-  z.object({ kind: z.enum(TEXT_FIELDS), from: z.string(), to: z.string() }),
-  z.object({ kind: z.literal("status"), from: status, to: status }),
+const changeSchema = v.variant("kind", [
+  v.object({ kind: v.picklist(TEXT_FIELDS), from: v.string(), to: v.string() }),
+  v.object({ kind: v.literal("status"), from: status, to: status }),
   // An added item has the quantity 0 as from, and a removed one as to.
-  z.object({
-    kind: z.enum(["itemAdded", "itemRemoved", "quantity", "price"]),
+  v.object({
+    kind: v.picklist(["itemAdded", "itemRemoved", "quantity", "price"]),
     ...itemFields,
-    from: z.number(),
-    to: z.number(),
+    from: v.number(),
+    to: v.number(),
   }),
-  z.object({ kind: z.literal("room"), ...itemFields, from: room, to: room }),
-  z.object({ kind: z.literal("variant"), ...itemFields, from: z.string(), to: z.string() }),
-  z.object({ kind: z.literal("pricesUpdated"), from: z.number(), to: z.number() }),
-  z.object({ kind: z.literal("duplicated"), sourceName: z.string() }),
-  z.object({ kind: z.literal("movedToCart"), count: z.number() }),
-  z.object({
-    kind: z.enum([
+  v.object({ kind: v.literal("room"), ...itemFields, from: room, to: room }),
+  v.object({ kind: v.literal("variant"), ...itemFields, from: v.string(), to: v.string() }),
+  v.object({ kind: v.literal("pricesUpdated"), from: v.number(), to: v.number() }),
+  v.object({ kind: v.literal("duplicated"), sourceName: v.string() }),
+  v.object({ kind: v.literal("movedToCart"), count: v.number() }),
+  v.object({
+    kind: v.picklist([
       "created",
       "notesChanged",
       "pdfExported",
@@ -37,13 +37,13 @@ const changeSchema = z.union([
 ]);
 
 /** The content of an event's detail. It holds no translated text, so each viewer reads it in their own language. */
-export type ProjectChange = z.infer<typeof changeSchema>;
+export type ProjectChange = v.InferOutput<typeof changeSchema>;
 export type ValueChange = Extract<ProjectChange, { from: unknown }>;
 
 /** Returns null for a detail that another API client or a later app version wrote. */
 export function parseChange(detail: string): ProjectChange | null {
   try {
-    return changeSchema.parse(JSON.parse(detail));
+    return v.parse(changeSchema, JSON.parse(detail));
   } catch {
     return null;
   }
