@@ -1,3 +1,5 @@
+import "./messageEventPolyfill";
+
 import NetInfo from "@react-native-community/netinfo";
 
 import type { NetworkService } from "./NetworkService";

@@ -1,0 +1,13 @@
+// partysocket constructs a MessageEvent for each received message, and React Native has no global of that name.
+class MessageEventPolyfill extends Event {
+  readonly data: unknown;
+
+  constructor(type: string, options?: MessageEventInit<unknown>) {
+    super(type, options);
+    this.data = options?.data ?? null;
+  }
+}
+
+globalThis.MessageEvent ??= MessageEventPolyfill as typeof MessageEvent;
+
+export {};
