@@ -33,6 +33,13 @@ export async function readQuoteDefaults({ database, ownerId, user }: DataContext
   return { prices: defaults?.prices ?? "project", sender: sender ?? "" };
 }
 
+export function saveQuoteDefaults(context: DataContext, { prices, sender }: QuoteDefaults): Promise<void> {
+  const defaults = { prices, sender, companyId: context.user?.companyId ?? null };
+  return context.writeData(["projects"], (transaction) =>
+    storedDefaults.writeValue(transaction, context.ownerId, defaults),
+  );
+}
+
 async function readQuote(context: DataContext, projectId: string, options: QuoteOptions): Promise<Quote> {
   const { database, ownerId, services, user } = context;
   const { content } = await requireProject(database, ownerId, projectId);
@@ -62,16 +69,16 @@ export async function exportQuote(
   { projectId, ...options }: QuoteOptions & { projectId: string },
 ): Promise<void> {
   const { files } = context.services;
-  const { format, prices, sender } = options;
+  const { format } = options;
+  await saveQuoteDefaults(context, options);
   const quote = await readQuote(context, projectId, options);
   const location: FileLocation = { directory: "exports", name: getQuoteFileName(quote, format) };
   if (format === "pdf") await files.writePdfFile(location, await createQuoteHtml(quote));
   else await files.writeTextFile(location, createQuoteCsv(quote));
 
-  await editProject(context, projectId, async ({ status }, transaction) => {
-    const companyId = context.user?.companyId ?? null;
-    await storedDefaults.writeValue(transaction, context.ownerId, { prices, sender, companyId });
-    return { status: status === "draft" ? "quoted" : status, action: { kind: `${format}Exported` } };
-  });
+  await editProject(context, projectId, ({ status }) => ({
+    status: status === "draft" ? "quoted" : status,
+    action: { kind: `${format}Exported` },
+  }));
   await files.shareFile(location);
 }

@@ -220,6 +220,17 @@ describe("sharing", () => {
     expect(await services.files.sharedFiles[0].content.text()).toContain(";3;100,00;300,00");
   });
 
+  test("the export sheet keeps a typed letterhead when it is closed", async () => {
+    await openProject();
+    await pressControl("Quote");
+    await enterText("Letterhead", "Volt GmbH");
+
+    await pressControl("Close");
+    await pressControl("Quote");
+
+    expect(await screen.findByDisplayValue("Volt GmbH")).toBeOnTheScreen();
+  });
+
   test("a link is disabled offline, with the reason", async () => {
     const { services } = await openProject();
     services.network.setMode("offline");

@@ -16,7 +16,7 @@ import { type PropsWithChildren, useState } from "react";
 
 import { useDataMutation } from "../../../../runtime/useDataMutation";
 import { useTrackEvent } from "../../../analytics/hooks/useTrackEvent";
-import { exportQuote, type QuoteOptions } from "../../data/exportQuote";
+import { exportQuote, type QuoteOptions, saveQuoteDefaults } from "../../data/exportQuote";
 import { useQuoteDefaults } from "../../hooks/useQuoteDefaults";
 import type { Project } from "../../lib/project";
 
@@ -38,6 +38,7 @@ export function ExportSheet({ project, onClose }: { project: Project; onClose: (
   const trackEvent = useTrackEvent();
   const defaultsQuery = useQuoteDefaults();
   const [choices, setChoices] = useState<Partial<QuoteOptions>>({});
+  const defaultsChange = useDataMutation(saveQuoteDefaults);
   const exporting = useDataMutation(exportQuote, {
     onSuccess() {
       trackEvent("quote_exported");
@@ -49,6 +50,11 @@ export function ExportSheet({ project, onClose }: { project: Project; onClose: (
   const chooseOptions = (newChoices: Partial<QuoteOptions>): void => setChoices({ ...choices, ...newChoices });
   const isEmpty = project.content.items.length === 0;
 
+  function closeSheet(): void {
+    if (options.sender !== defaults.sender) defaultsChange.mutate(options);
+    onClose();
+  }
+
   const exportButton = (
     <Button
       icon={Share}
@@ -59,7 +65,7 @@ export function ExportSheet({ project, onClose }: { project: Project; onClose: (
     />
   );
   return (
-    <Sheet title={t("quote.export")} onClose={onClose} footer={exportButton}>
+    <Sheet title={t("quote.export")} onClose={closeSheet} footer={exportButton}>
       {isEmpty && <Notice message={t("quote.noItems")} />}
       <XStack flexWrap="wrap" gap={12}>
         <OptionGroup label={t("quote.format")}>
