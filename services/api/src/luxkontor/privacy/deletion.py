@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.accounts.login_sessions import end_deleted_user_sessions
@@ -11,17 +11,10 @@ from luxkontor.orders.service import lock_order_feed, lock_user_checkout
 from luxkontor.orders.state_machine import update_order_status
 from luxkontor.orders.values import OrderStatus
 from luxkontor.realtime.events import ChangeEvent, publish_events
-from luxkontor.stock.models import StockLevel
+from luxkontor.stock.service import lock_stock
 
 # An address label cannot be empty.
 ANONYMIZED_ADDRESS_LABEL = "–"
-
-LOCK_STOCK_STATEMENT = (
-    select(StockLevel.article_no)
-    .where(StockLevel.article_no == any_(bindparam("article_nos")))
-    .order_by(StockLevel.article_no)
-    .with_for_update(key_share=True)
-)
 
 
 async def delete_user_data(session: AsyncSession, user_id: UUID) -> None:
@@ -29,8 +22,7 @@ async def delete_user_data(session: AsyncSession, user_id: UUID) -> None:
     orders = await _lock_orders(session, user_id)
     unpaid_orders = [order for order in orders if order.status is OrderStatus.PENDING_PAYMENT]
     # The first cancellation takes the order feed lock, so the stock rows of all cancellations are locked before it.
-    article_nos = [line.article_no for order in unpaid_orders for line in order.lines]
-    await session.execute(LOCK_STOCK_STATEMENT, {"article_nos": article_nos})
+    await lock_stock(session, [line.article_no for order in unpaid_orders for line in order.lines])
     # A cart change references the user row before it locks the cart, so the cancellations must lock the cart later.
     await session.execute(select(User.id).where(User.id == user_id).with_for_update())
     await end_deleted_user_sessions(session, user_id)

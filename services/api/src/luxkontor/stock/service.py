@@ -1,7 +1,7 @@
 from collections.abc import Collection, Sequence
 from datetime import date
 
-from sqlalchemy import Result, any_, bindparam, func, select
+from sqlalchemy import Result, any_, bindparam, func, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from luxkontor.catalog.models import Variant
@@ -17,12 +17,13 @@ STOCK_STATEMENT = (
     .outerjoin_from(Variant, StockLevel)
     .where(Variant.article_no == any_(bindparam("article_nos")))
 )
-LOCK_STOCK_STATEMENT = (
-    select(StockLevel.article_no, AVAILABLE_QUANTITY, StockLevel.next_arrival)
-    .where(StockLevel.article_no == any_(bindparam("article_nos")))
-    .order_by(StockLevel.article_no)
-    .with_for_update(key_share=True)
-)
+# The upsert also locks an article that has no row yet. Inserting that row later would violate the lock order.
+LOCK_STOCK_STATEMENT = text("""
+    INSERT INTO stock_levels AS stock (article_no)
+    SELECT DISTINCT unnest(CAST(:article_nos AS text[])) ORDER BY 1
+    ON CONFLICT (article_no) DO UPDATE SET reserved_quantity = stock.reserved_quantity
+    RETURNING article_no, greatest(on_hand_quantity - reserved_quantity, 0), next_arrival
+""")
 
 
 async def list_stock(connection: AsyncConnection | AsyncSession, article_nos: Collection[str]) -> list[StockResponse]:
@@ -31,7 +32,7 @@ async def list_stock(connection: AsyncConnection | AsyncSession, article_nos: Co
 
 
 async def lock_stock(session: AsyncSession, article_nos: Collection[str]) -> list[StockResponse]:
-    """Return the stock of the article_nos that have a stock row, and lock those rows until the transaction ends."""
+    """Return the stock of article_nos, which must name variants, and lock it until the transaction ends."""
     return _create_stock_responses(await session.execute(LOCK_STOCK_STATEMENT, {"article_nos": list(article_nos)}))
 
 
