@@ -1,3 +1,4 @@
+from datetime import date
 from decimal import Decimal
 
 import pytest
@@ -96,3 +97,21 @@ async def test_archived_or_deleted_project_causes_no_notification(
     await write_rows(PriceRow("INSTALLER", "A", Decimal(70)))
 
     assert await list_notification_bodies(session_factory) == []
+
+
+@pytest.mark.parametrize(
+    ("stored_valid_until", "net_price", "expected_notification_count"),
+    [(date(2998, 12, 31), Decimal(80), 0), (date(2020, 12, 31), Decimal(80), 1), (date(2020, 12, 31), None, 0)],
+    ids=["extended price", "renewed expired price", "removed expired price"],
+)
+async def test_notification_requires_a_change_of_todays_price(
+    factory, customer, session_factory, write_rows, stored_valid_until, net_price, expected_notification_count
+):
+    variant = await factory.create_variant(article_no="A")
+    await factory.create_price(variant, "80.00", valid_until=stored_valid_until)
+    await factory.insert_row(CartLine(user_id=customer.id, variant_id=variant.id, quantity=1))
+
+    changed_count = await write_rows(PriceRow("INSTALLER", "A", net_price, date(2999, 12, 31)))
+
+    assert changed_count == 1
+    assert len(await list_notification_bodies(session_factory)) == expected_notification_count

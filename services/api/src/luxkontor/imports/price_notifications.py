@@ -40,11 +40,12 @@ LIST_PRICE_RECIPIENTS_STATEMENT = text(f"""{COUNT_HELD_ARTICLES}
 """)
 
 
-async def notify_customer_price_changes(
-    session: AsyncSession, price_list_ids: Sequence[str], article_nos: Sequence[str]
-) -> None:
-    """The changed prices are the pairs (price_list_ids[i], article_nos[i])."""
-    parameters = {"price_list_ids": price_list_ids, "article_nos": article_nos}
+async def notify_customer_price_changes(session: AsyncSession, price_keys: Sequence[tuple[str, str]]) -> None:
+    """price_keys holds the price list ID and the article number of each changed price."""
+    parameters = {
+        "price_list_ids": [price_list_id for price_list_id, _ in price_keys],
+        "article_nos": [article_no for _, article_no in price_keys],
+    }
     await _notify_recipients(session, CUSTOMER_PRICE_RECIPIENTS_STATEMENT, parameters)
 
 
