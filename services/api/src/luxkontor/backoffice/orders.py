@@ -47,7 +47,8 @@ async def set_fulfillment_status(
     session: AsyncSession, *, order_id: UUID, status: FulfillmentStatus, tracking: Tracking | None
 ) -> Order:
     """Apply the transition. Repeating shipped with a tracking replaces the stored one, without a notification."""
-    new_tracking = _normalize_tracking(tracking) if tracking else None
+    # tracking can be an instance of a request's subclass, which equals no stored value.
+    new_tracking = Tracking.model_validate(tracking.model_dump()) if tracking and tracking.has_details() else None
     order = await update_order_status(session, order_id=order_id, status=OrderStatus(status), tracking=new_tracking)
     if order.status is OrderStatus.SHIPPED and tracking is not None and order.tracking != new_tracking:
         await publish_event(session, order.company_id, ChangeEvent(type="orders_changed"))
@@ -55,9 +56,3 @@ async def set_fulfillment_status(
         order.tracking = new_tracking
         await session.flush()
     return order
-
-
-def _normalize_tracking(tracking: Tracking) -> Tracking | None:
-    """Convert an instance of a request's subclass, which equals no stored value. An empty tracking becomes None."""
-    base_tracking = Tracking.model_validate(tracking.model_dump())
-    return base_tracking if any(base_tracking.model_dump().values()) else None

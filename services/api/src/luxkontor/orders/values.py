@@ -43,3 +43,6 @@ class Tracking(ApiModel):
     carrier: Annotated[str, limit_text(60)] | None = None
     tracking_number: Annotated[str, limit_text(80)] | None = None
     tracking_url: Annotated[str, StringConstraints(max_length=500, pattern=r"^https://[^\s\x00]+$")] | None = None
+
+    def has_details(self) -> bool:
+        return bool(self.carrier or self.tracking_number or self.tracking_url)

@@ -1,8 +1,8 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import StreamingResponse
-from sqlalchemy import select
 
 from luxkontor.accounts.models import Company, User
 from luxkontor.backoffice.forms import FormModel, FormState, read_form
@@ -19,17 +19,18 @@ from luxkontor.orders.models import Order
 from luxkontor.orders.state_machine import ALLOWED_TRANSITIONS
 from luxkontor.orders.values import OrderStatus, Tracking
 from luxkontor.pages.rendering import get_page_language
-from luxkontor.payments.models import PaymentAttempt
+from luxkontor.payments.attempts import find_payment_attempt
 
 router = APIRouter()
 
 
 class StatusForm(FormModel, Tracking):
     status: FulfillmentStatus
+    is_correction: bool = False
 
 
 async def render_order_page(
-    request: Request, session: DatabaseSession, order_id: PathId, rejected_form: FormState | None = None
+    request: Request, session: DatabaseSession, order_id: UUID, rejected_form: FormState | None = None
 ) -> Response:
     order = await session.get(Order, order_id)
     if order is None:
@@ -39,7 +40,7 @@ async def render_order_page(
         "next_statuses": ALLOWED_TRANSITIONS[order.status],
         "company": await session.get(Company, order.company_id),
         "user": await session.get(User, order.user_id) if order.user_id else None,
-        "payment_attempt": await session.scalar(select(PaymentAttempt).where(PaymentAttempt.order_id == order_id)),
+        "payment_attempt": await find_payment_attempt(session, order_id),
     }
     form = rejected_form or FormState(order.tracking.model_dump() if order.tracking else {})
     return render_form_page(request, "orders/detail.html", form, context)
@@ -75,8 +76,10 @@ async def submit_order_status(request: Request, session: DatabaseSession, order_
     fields, form = await read_form(request, StatusForm)
     if fields is None:
         return await render_order_page(request, session, order_id, form)
+    # A blank shipment form must not erase the tracking that the ERP or a colleague stored after the page was loaded.
+    tracking = fields if fields.is_correction or fields.has_details() else None
     try:
-        await set_fulfillment_status(session, order_id=order_id, status=fields.status, tracking=fields)
+        await set_fulfillment_status(session, order_id=order_id, status=fields.status, tracking=tracking)
     except InvalidTransitionError:
         return redirect_with_flash(request, request.url.path, "order_status_error")
     return redirect_with_flash(request, request.url.path, f"order_{fields.status}")

@@ -7,14 +7,15 @@
 {% endcall %}
 {% endmacro %}
 
-{% macro render_tracking_form(button_label, button_class="") %}
+{% macro render_tracking_form(button_label, is_correction=false) %}
 {% call render_form(class="stack") %}
+{% if is_correction %}<input type="hidden" name="isCorrection" value="true">{% endif %}
 <div class="grid">
   {{ render_input("carrier", t("backoffice.carrier"), required=false, maxlength=60) }}
   {{ render_input("trackingNumber", t("backoffice.tracking_number"), required=false, maxlength=80, autocomplete="off") }}
 </div>
 {{ render_input("trackingUrl", t("backoffice.tracking_url"), type="url", required=false, maxlength=500, placeholder="https://", autocomplete="off") }}
-<div class="cluster"><button class="button {{ button_class }}" name="status" value="shipped">{{ button_label }}</button></div>
+<div class="cluster"><button class="button {{ 'secondary' if is_correction }}" name="status" value="shipped">{{ button_label }}</button></div>
 {% endcall %}
 {% endmacro %}
 
@@ -32,7 +33,7 @@
   {{ render_step_form("delivered") }}
   <details class="disclosure" {{ "open" if form.errors }}>
     <summary>{{ t("backoffice.edit_tracking") }}</summary>
-    {{ render_tracking_form(t("backoffice.save"), "secondary") }}
+    {{ render_tracking_form(t("backoffice.save"), is_correction=true) }}
   </details>
 </section>
 {% endif %}
