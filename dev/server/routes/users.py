@@ -7,7 +7,7 @@ from dev.server.accounts import ACCOUNTS, INSTALLER_COMPANY, AccountName, create
 from luxkontor.accounts.login_sessions import create_login_session
 from luxkontor.accounts.models import Company
 from luxkontor.accounts.schemas import TokenPair, UserResponse
-from luxkontor.accounts.service import find_user_by_email, get_user
+from luxkontor.accounts.service import find_user_by_email, get_user_for_update
 from luxkontor.backoffice.approvals import approve_user, withdraw_approval
 from luxkontor.database import DatabaseSession
 from luxkontor.dependencies import AppSettings, PathId
@@ -49,7 +49,7 @@ async def copy_account(session: DatabaseSession, body: AccountCopyRequest) -> Us
 
 @router.post("/users/{id}/sessions")
 async def create_user_session(session: DatabaseSession, settings: AppSettings, user_id: PathId) -> TokenPair:
-    user = await get_user(session, user_id)
+    user = await get_user_for_update(session, user_id)
     return await create_login_session(session, settings.secret_key, user.id)
 
 

@@ -16,7 +16,8 @@ from dev.server.staff import seed_staff
 from luxkontor.accounts.models import Company
 from luxkontor.catalog.models import Category, Product, Variant
 from luxkontor.change_feed import CHANGE_NUMBERS
-from luxkontor.database import Base, create_engine, create_session_factory
+from luxkontor.connection import open_session_factory
+from luxkontor.database import Base
 from luxkontor.pricing.models import CustomerPrice
 from luxkontor.stock.models import StockLevel
 
@@ -26,18 +27,15 @@ async def seed_database(database_name: str, *, product_count: int | None = None)
 
     product_count selects a generated catalog with five variants per product, no datasheets and no orders.
     """
-    engine = create_engine(get_database_url(database_name))
-    try:
-        async with create_session_factory(engine).begin() as session:
-            if await session.scalar(select(Company.id).limit(1)) is not None:
-                return
-            await _insert_catalog(session, await asyncio.to_thread(_prepare_products, product_count))
-            users = await seed_accounts(session)
-            await seed_staff(session)
-            if product_count is None:
-                await seed_orders(session, users)
-    finally:
-        await engine.dispose()
+    database_url = get_database_url(database_name)
+    async with open_session_factory(database_url) as session_factory, session_factory.begin() as session:
+        if await session.scalar(select(Company.id).limit(1)) is not None:
+            return
+        await _insert_catalog(session, await asyncio.to_thread(_prepare_products, product_count))
+        users = await seed_accounts(session)
+        await seed_staff(session)
+        if product_count is None:
+            await seed_orders(session, users)
 
 
 def _prepare_products(product_count: int | None) -> list[SeedProduct]:

@@ -1,6 +1,6 @@
 import pytest
 
-from luxkontor.accounts.service import get_user, set_user_company
+from luxkontor.accounts.service import get_user_for_update, set_user_company
 
 
 async def test_update_changes_only_the_given_fields(customer_client):
@@ -24,7 +24,7 @@ async def test_invalid_update_is_refused(customer_client, body):
 
 async def test_withdrawn_approval_applies_to_the_next_request(customer_client, customer, session_factory):
     async with session_factory.begin() as session:
-        await set_user_company(session, await get_user(session, customer.id), None)
+        await set_user_company(session, await get_user_for_update(session, customer.id), None)
 
     profile = (await customer_client.get("/me")).json()
 

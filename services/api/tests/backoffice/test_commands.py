@@ -11,10 +11,10 @@ PASSWORD = "a-password-from-stdin"
 
 @pytest.fixture
 def run_command(app, settings):
-    async def run_command(*arguments, password=PASSWORD, database_url=settings.database_url):
+    async def run_command(*arguments, stdin=PASSWORD, database_url=settings.database_url):
         environment = {"DATABASE_URL": database_url}
         # The command starts its own event loop.
-        return await asyncio.to_thread(CliRunner().invoke, cli, arguments, input=f"{password}\n", env=environment)
+        return await asyncio.to_thread(CliRunner().invoke, cli, arguments, input=f"{stdin}\n", env=environment)
 
     return run_command
 
@@ -54,7 +54,7 @@ async def test_list_omits_removed_account(run_command, staff_member):
     ],
 )
 async def test_invalid_input_exits_with_message(run_command, staff_member, command, email, password, expected_output):
-    result = await run_command(command, email, password=password)
+    result = await run_command(command, email, stdin=password)
 
     assert (result.exit_code, result.output) == (1, expected_output)
 
@@ -63,3 +63,15 @@ async def test_unreachable_database_exits_with_message(run_command, tmp_path):
     result = await run_command("list-staff", database_url=f"postgresql:///luxkontor?host={tmp_path}")
 
     assert result.output.startswith("the database at DATABASE_URL is unreachable or not migrated: ")
+
+
+async def test_malformed_database_url_exits_with_message(run_command):
+    result = await run_command("list-staff", database_url="not a URL")
+
+    assert result.output == "DATABASE_URL must have the form postgresql://USER:PASSWORD@HOST:PORT/DATABASE\n"
+
+
+async def test_creation_prompts_for_a_missing_email_address(run_command):
+    await run_command("create-staff", stdin=f"new@example.com\n{PASSWORD}")
+
+    assert (await run_command("list-staff")).output == "new@example.com\n"

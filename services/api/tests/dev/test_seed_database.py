@@ -5,10 +5,11 @@ from io import BytesIO
 import pytest
 from PIL import Image
 from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
 
 from dev.server.seed.database import seed_database
+from luxkontor.catalog.models import Variant
 from luxkontor.catalog.schemas import CatalogPage
-from luxkontor.catalog.service import get_variant
 from luxkontor.database import get_current_time
 from luxkontor.jobs.models import Job
 from luxkontor.localization import Language
@@ -21,6 +22,10 @@ from luxkontor.pricing.service import price_active_variants
 async def session(dev_app):
     async with dev_app.state.session_factory() as session:
         yield session
+
+
+async def get_variant(session, article_no):
+    return await session.scalar(select(Variant).filter_by(article_no=article_no).options(joinedload(Variant.product)))
 
 
 async def test_catalog_has_three_top_categories(dev_client):

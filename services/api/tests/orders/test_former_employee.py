@@ -1,6 +1,6 @@
 import pytest
 
-from luxkontor.accounts.service import get_user, set_user_company
+from luxkontor.accounts.service import get_user_for_update, set_user_company
 from luxkontor.orders.status_mails import send_order_mails
 
 
@@ -10,7 +10,7 @@ async def ship_order_after_user_has_left(factory, session_factory, settings, mai
     await send_order_mails(session_factory, settings, mail_sender)
     mail_sender.messages.clear()
     async with session_factory.begin() as session:
-        await set_user_company(session, await get_user(session, customer.id), None)
+        await set_user_company(session, await get_user_for_update(session, customer.id), None)
     await factory.advance_order(order, "confirmed", "shipped")
 
 

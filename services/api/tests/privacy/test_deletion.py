@@ -2,17 +2,14 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from luxkontor.accounts.cleanup import delete_expired_account_data
 from luxkontor.orders.models import Order
 from luxkontor.privacy.deletion import delete_user_data
 from luxkontor.tables import load_metadata
 from tests.cart.support import change_cart
-
-BLOCKED_COUNT_STATEMENT = text(
-    "SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
+from tests.jobs.concurrency import wait_until_blocked
 
 
 async def find_tables_containing(session_factory, value):
@@ -27,12 +24,6 @@ async def find_tables_containing(session_factory, value):
 
 async def refresh_tokens(client):
     return await client.post("/auth/refresh", json={"refreshToken": client.tokens.refresh_token})
-
-
-async def wait_until_blocking(session):
-    async with asyncio.timeout(10):
-        while not await session.scalar(BLOCKED_COUNT_STATEMENT):
-            continue
 
 
 async def test_deletion_leaves_neither_the_id_nor_the_free_text_of_the_user(create_active_client, session_factory):
@@ -155,6 +146,6 @@ async def test_write_during_deletion_answers_401(customer_client, customer, fact
     async with session_factory.begin() as session:
         await delete_user_data(session, customer.id)
         write_task = asyncio.create_task(writes[write_name]())
-        await wait_until_blocking(session)
+        await wait_until_blocked(session_factory, write_task)
 
     assert (await write_task).status_code == 401

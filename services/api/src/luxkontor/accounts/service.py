@@ -27,8 +27,8 @@ def normalize_email(email: str) -> str:
     return parse_email(email) or email.strip().lower()
 
 
-async def get_user(session: AsyncSession, user_id: UUID) -> User:
-    user = await session.get(User, user_id)
+async def get_user_for_update(session: AsyncSession, user_id: UUID) -> User:
+    user = await session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
     if user is None:
         raise NotFoundError("user", user_id)
     return user

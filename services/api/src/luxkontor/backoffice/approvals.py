@@ -5,11 +5,10 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.accounts.models import User
-from luxkontor.accounts.service import set_user_company
+from luxkontor.accounts.service import get_user_for_update, set_user_company
 from luxkontor.backoffice.companies import get_company
 from luxkontor.backoffice.errors import UserAlreadyApprovedError
 from luxkontor.database import get_current_time
-from luxkontor.errors import NotFoundError
 from luxkontor.localization import translate_message
 from luxkontor.mail.service import enqueue_mail, render_mail
 from luxkontor.projects.sharing import revoke_share_links
@@ -18,7 +17,7 @@ from luxkontor.projects.sharing import revoke_share_links
 async def approve_user(session: AsyncSession, *, user_id: UUID, company_id: UUID) -> None:
     """Link the user to company_id, which may replace another company."""
     company = await get_company(session, company_id)
-    user = await _lock_user(session, user_id)
+    user = await get_user_for_update(session, user_id)
     if user.company_id == company_id:
         return
     await _replace_company(session, user, company_id)
@@ -26,7 +25,7 @@ async def approve_user(session: AsyncSession, *, user_id: UUID, company_id: UUID
 
 
 async def reject_user(session: AsyncSession, user_id: UUID) -> None:
-    user = await _lock_user(session, user_id)
+    user = await get_user_for_update(session, user_id)
     if user.company_id is not None:
         raise UserAlreadyApprovedError(f"user {user_id} is linked to company {user.company_id}")
     if user.rejected_at is None:
@@ -34,16 +33,9 @@ async def reject_user(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def withdraw_approval(session: AsyncSession, user_id: UUID) -> None:
-    user = await _lock_user(session, user_id)
+    user = await get_user_for_update(session, user_id)
     if user.company_id is not None:
         await _deny_access(session, user, "withdrawn")
-
-
-async def _lock_user(session: AsyncSession, user_id: UUID) -> User:
-    user = await session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
-    if user is None:
-        raise NotFoundError("user", user_id)
-    return user
 
 
 async def _replace_company(session: AsyncSession, user: User, company_id: UUID | None) -> None:

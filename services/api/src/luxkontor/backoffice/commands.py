@@ -4,7 +4,7 @@ import asyncio
 import sys
 from collections.abc import Awaitable, Callable
 from functools import partial
-from typing import TypeVar
+from typing import Annotated, TypeVar
 
 import typer
 from asyncpg import PostgresError
@@ -19,7 +19,7 @@ from luxkontor.backoffice.staff import (
     list_staff_emails,
     set_staff_password,
 )
-from luxkontor.database import create_engine, create_session_factory
+from luxkontor.connection import open_session_factory
 from luxkontor.errors import ApiError
 from luxkontor.settings import StorageSettings, load_settings
 
@@ -29,9 +29,10 @@ cli = typer.Typer()
 
 
 @cli.command()
-def create_staff(email: str) -> None:
-    """Create a back office account. Prompts for the password, or reads it from standard input."""
-    if parse_email(email.strip()) is None:
+def create_staff(email: Annotated[str, typer.Argument()] = "") -> None:
+    """Create a back office account. Prompts for a missing EMAIL and the password, or reads them from standard input."""
+    email = email or typer.prompt("Email address")
+    if parse_email(email) is None:
         raise SystemExit(f"EMAIL must be an email address, got {email!r}")
     run_transaction(partial(create_staff_member, email=email, password=read_password()))
     typer.echo(f"Created {email}. Sign in at /backoffice.")
@@ -72,14 +73,11 @@ def read_password() -> str:
 
 def run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
     """Run operation on the database at DATABASE_URL. An expected error exits with its message."""
-    engine = create_engine(load_settings(StorageSettings).database_url)
+    database_url = load_settings(StorageSettings).database_url
 
     async def run_operation() -> ResultT:
-        try:
-            async with create_session_factory(engine).begin() as session:
-                return await operation(session)
-        finally:
-            await engine.dispose()
+        async with open_session_factory(database_url) as session_factory, session_factory.begin() as session:
+            return await operation(session)
 
     try:
         return asyncio.run(run_operation())

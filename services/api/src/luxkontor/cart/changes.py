@@ -4,20 +4,18 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.cart.models import AppliedCartChange, CartLine
 from luxkontor.cart.schemas import MAX_CART_LINE_COUNT, CartChangeRequest
 from luxkontor.cart.service import begin_cart_change, remove_cart_lines, set_cart_lines
-from luxkontor.catalog.models import Variant
+from luxkontor.catalog.service import find_unknown_variant_ids
 from luxkontor.database import SessionFactory, get_current_time
 
 # A change that is resent later than this counts as a new write.
 CHANGE_ID_RETENTION = timedelta(days=90)
-
-KNOWN_VARIANTS_STATEMENT = select(Variant.id).where(Variant.id == any_(bindparam("variant_ids")))
 
 
 async def apply_cart_change(session: AsyncSession, user_id: UUID, change: CartChangeRequest) -> list[UUID]:
@@ -52,7 +50,7 @@ async def _find_variants_to_skip(session: AsyncSession, user_id: UUID, variant_i
     """Return the variant_ids that are unknown or would add a line beyond MAX_CART_LINE_COUNT."""
     present_ids = set(await session.scalars(select(CartLine.variant_id).where(CartLine.user_id == user_id)))
     new_ids = [variant_id for variant_id in variant_ids if variant_id not in present_ids]
-    known_ids = set(await session.scalars(KNOWN_VARIANTS_STATEMENT, {"variant_ids": new_ids}))
+    unknown_ids = await find_unknown_variant_ids(session, new_ids)
     free_line_count = max(MAX_CART_LINE_COUNT - len(present_ids), 0)
-    added_ids = set([variant_id for variant_id in new_ids if variant_id in known_ids][:free_line_count])
+    added_ids = set([variant_id for variant_id in new_ids if variant_id not in unknown_ids][:free_line_count])
     return [variant_id for variant_id in new_ids if variant_id not in added_ids]

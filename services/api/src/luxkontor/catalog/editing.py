@@ -9,18 +9,11 @@ from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
+from luxkontor.catalog.errors import NoActiveVariantError
 from luxkontor.catalog.media import MEDIA_PATH, StoredImage, store_image
 from luxkontor.catalog.models import Product
 from luxkontor.catalog.service import lock_catalog
-from luxkontor.errors import ApiError, NotFoundError
-
-
-class NoActiveVariantError(ApiError):
-    status_code = 409
-    code = "no_active_variant"
-
-    def __init__(self, article_no: str) -> None:
-        super().__init__(f"product {article_no!r} must have an active variant while it is active")
+from luxkontor.errors import NotFoundError
 
 
 async def get_product(session: AsyncSession, product_id: UUID) -> Product:

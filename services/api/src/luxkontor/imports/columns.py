@@ -6,6 +6,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import partial
 
+from luxkontor.imports.limits import MAX_ON_HAND_QUANTITY
 from luxkontor.imports.options import ImportKind
 from luxkontor.imports.values import codes, texts
 from luxkontor.imports.values.dates import parse_date
@@ -13,7 +14,6 @@ from luxkontor.imports.values.numbers import parse_measurement, parse_price, par
 from luxkontor.localization import Language, translate_message
 from luxkontor.schemas import MAX_QUANTITY
 
-MAX_STOCK_QUANTITY = 999_999_999
 UMLAUT_TRANSCRIPTIONS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
 
 
@@ -118,7 +118,7 @@ STOCK_COLUMNS = (
     ARTICLE_NO_COLUMN,
     Column(
         "onHandQuantity",
-        partial(parse_quantity, minimum=0, maximum=MAX_STOCK_QUANTITY),
+        partial(parse_quantity, minimum=0, maximum=MAX_ON_HAND_QUANTITY),
         ["Quantity", "Stock", "Lagerbestand", "Menge"],
         "Stück",
         required=True,

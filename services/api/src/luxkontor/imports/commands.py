@@ -6,7 +6,7 @@ import typer
 from asyncpg import InterfaceError, PostgresError
 from sqlalchemy.exc import SQLAlchemyError
 
-from luxkontor.imports.connection import open_session_factory
+from luxkontor.connection import open_session_factory
 from luxkontor.imports.console import print_json_report, print_text_report
 from luxkontor.imports.errors import InputError
 from luxkontor.imports.options import ImportKind, ImportOptions

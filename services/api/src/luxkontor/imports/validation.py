@@ -4,7 +4,7 @@ from collections.abc import Callable, Hashable, Iterable, Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from luxkontor.imports.articles import find_unknown_article_nos
+from luxkontor.catalog.service import find_unknown_article_nos
 from luxkontor.imports.errors import InputError
 from luxkontor.imports.report import Record
 

@@ -7,11 +7,11 @@ from luxkontor.backoffice.erp.orders import read_erp_order, read_erp_order_page
 from luxkontor.backoffice.erp.schemas import ErpOrder, ErpPriceUpdate, ErpStatusUpdate, ErpStockUpdate, ErpUpdateResult
 from luxkontor.backoffice.errors import UnknownArticlesError
 from luxkontor.backoffice.orders import set_fulfillment_status
+from luxkontor.catalog.service import find_unknown_article_nos
 from luxkontor.change_feed import ChangePage, PageSizeQuery
 from luxkontor.cursors import CursorQuery
 from luxkontor.database import DatabaseSession
 from luxkontor.dependencies import PathId
-from luxkontor.imports.articles import find_unknown_article_nos
 from luxkontor.imports.price_writer import PriceRow, write_prices
 from luxkontor.imports.stock_writer import StockRow, write_stock
 

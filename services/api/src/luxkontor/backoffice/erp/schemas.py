@@ -6,13 +6,13 @@ from typing import Annotated, Self
 from pydantic import Field, model_validator
 
 from luxkontor.backoffice.orders import FulfillmentStatus
+from luxkontor.imports.limits import MAX_ON_HAND_QUANTITY
 from luxkontor.imports.values.numbers import MAX_PRICE
 from luxkontor.orders.schemas import OrderResponse
 from luxkontor.orders.values import Tracking
 from luxkontor.schemas import ApiModel, ArticleNo, Money, limit_text
 
 MAX_ITEM_COUNT = 10_000
-MAX_ON_HAND_QUANTITY = 999_999_999
 
 
 class ErpRequest(ApiModel, extra="forbid"):

@@ -6,7 +6,8 @@ from fastapi import APIRouter, Form, Path, Query, Request, Response
 from luxkontor.backoffice.listing import read_list_page
 from luxkontor.backoffice.products import ProductFilter, ProductQuery, select_products
 from luxkontor.backoffice.rendering import redirect_with_flash, render_staff_page
-from luxkontor.catalog.editing import NoActiveVariantError, get_product, set_product_active, set_variant_active
+from luxkontor.catalog.editing import get_product, set_product_active, set_variant_active
+from luxkontor.catalog.errors import NoActiveVariantError
 from luxkontor.catalog.models import Category
 from luxkontor.database import DatabaseSession
 from luxkontor.dependencies import PathId

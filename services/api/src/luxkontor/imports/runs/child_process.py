@@ -10,9 +10,9 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from luxkontor.connection import open_session_factory
 from luxkontor.database import SessionFactory, acquire_advisory_lock
 from luxkontor.imports.archives import extract_media_archive
-from luxkontor.imports.connection import open_session_factory
 from luxkontor.imports.errors import InputError
 from luxkontor.imports.models import RUNNING_STATUSES, ImportRun, RunStatus, UploadRole
 from luxkontor.imports.options import ImportOptions

@@ -9,7 +9,7 @@ from luxkontor.tables import load_metadata
 
 @asynccontextmanager
 async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
-    """Connect a process that runs one import."""
+    """Connect a command-line process, and close its connections afterwards."""
     load_metadata()
     try:
         engine = create_engine(database_url)
