@@ -4,11 +4,13 @@ from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.accounts.models import Address, Company, User, UserRole
 from luxkontor.accounts.passwords import PASSWORD_CONTEXT
 from luxkontor.accounts.schemas import AddressFields
+from luxkontor.accounts.service import find_user_by_email
 from luxkontor.database import get_current_time
 from luxkontor.localization import Language
 
@@ -101,12 +103,23 @@ async def create_user(
     return user
 
 
+async def get_seeded_company(session: AsyncSession, template: CompanyTemplate) -> Company:
+    return (await session.scalars(select(Company).filter_by(customer_number=template.customer_number))).one()
+
+
+async def ensure_account(session: AsyncSession, name: AccountName) -> User:
+    """Return the user of a test login, and create it if it does not exist or has been deleted."""
+    template = ACCOUNTS[name]
+    if user := await find_user_by_email(session, template.email):
+        return user
+    company = await get_seeded_company(session, template.company) if template.company else None
+    return await create_user(session, template, company)
+
+
 async def seed_accounts(session: AsyncSession) -> dict[AccountName, User]:
-    companies = {item.name: await create_company(session, item) for item in (INSTALLER_COMPANY, PLANNER_COMPANY)}
-    return {
-        name: await create_user(session, template, companies[template.company.name] if template.company else None)
-        for name, template in ACCOUNTS.items()
-    }
+    for template in (INSTALLER_COMPANY, PLANNER_COMPANY):
+        await create_company(session, template)
+    return {name: await ensure_account(session, name) for name in ACCOUNTS}
 
 
 @cache

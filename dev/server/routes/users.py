@@ -1,17 +1,23 @@
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter
-from sqlalchemy import select
 
-from dev.server.accounts import ACCOUNTS, INSTALLER_COMPANY, AccountName, create_company, create_user
+from dev.server.accounts import (
+    ACCOUNTS,
+    INSTALLER_COMPANY,
+    AccountName,
+    create_company,
+    create_user,
+    ensure_account,
+    get_seeded_company,
+)
 from luxkontor.accounts.login_sessions import create_login_session
 from luxkontor.accounts.models import Company
 from luxkontor.accounts.schemas import TokenPair, UserResponse
-from luxkontor.accounts.service import find_user_by_email, get_user_for_update
+from luxkontor.accounts.service import get_user_for_update
 from luxkontor.backoffice.approvals import approve_user, withdraw_approval
 from luxkontor.database import DatabaseSession
 from luxkontor.dependencies import AppSettings, PathId
-from luxkontor.errors import NotFoundError
 from luxkontor.schemas import ApiModel
 
 router = APIRouter()
@@ -28,9 +34,7 @@ class AccountCopyRequest(ApiModel):
 
 @router.post("/sessions")
 async def create_account_session(session: DatabaseSession, settings: AppSettings, body: SessionRequest) -> TokenPair:
-    user = await find_user_by_email(session, ACCOUNTS[body.account].email)
-    if user is None:
-        raise NotFoundError("account", body.account)
+    user = await ensure_account(session, body.account)
     return await create_login_session(session, settings.secret_key, user.id)
 
 
@@ -55,8 +59,8 @@ async def create_user_session(session: DatabaseSession, settings: AppSettings, u
 
 @router.post("/users/{id}/approve", status_code=204)
 async def approve_as_installer(session: DatabaseSession, user_id: PathId) -> None:
-    statement = select(Company.id).where(Company.customer_number == INSTALLER_COMPANY.customer_number)
-    await approve_user(session, user_id=user_id, company_id=(await session.execute(statement)).scalar_one())
+    company = await get_seeded_company(session, INSTALLER_COMPANY)
+    await approve_user(session, user_id=user_id, company_id=company.id)
 
 
 @router.post("/users/{id}/withdraw-approval", status_code=204)

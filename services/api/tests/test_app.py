@@ -3,6 +3,7 @@ import sys
 from structlog.testing import capture_logs
 
 from luxkontor.body_limit import MAX_BODY_BYTES
+from luxkontor.catalog.media import store_datasheet
 from luxkontor.database import create_engine, create_session_factory
 from luxkontor.logs import format_exception
 
@@ -27,6 +28,18 @@ async def test_unknown_route_answers_error_body(anonymous_client):
     response = await anonymous_client.get("/unknown")
 
     assert response.json() == {"error": {"code": "not_found", "message": "Not Found", "details": None}}
+
+
+async def test_malformed_id_answers_404(customer_client):
+    response = await customer_client.get("/orders/unknown")
+
+    assert (response.status_code, response.json()["error"]["code"]) == (404, "not_found")
+
+
+async def test_datasheet_is_served_with_its_length(anonymous_client, settings):
+    url = store_datasheet(settings.media_directory, b"%PDF-1.7".ljust(99_995) + b"%%EOF")
+
+    assert (await anonymous_client.get(url)).headers["Content-Length"] == "100000"
 
 
 async def test_browser_receives_error_page_in_its_language(anonymous_client):

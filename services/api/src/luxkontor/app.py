@@ -35,6 +35,9 @@ from luxkontor.services import Services
 from luxkontor.settings import Settings
 from luxkontor.stock.routes import router as stock_router
 
+# Compressing these again would cost CPU time and remove the Content-Length of a download.
+COMPRESSED_CONTENT_TYPES = ("application/pdf", "font/woff2", "image/webp")
+
 # Routes are matched in order, so the most frequent requests come first.
 ROUTERS = (
     stock_router,
@@ -87,7 +90,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     add_error_handlers(app)
     app.add_exception_handler(StaffSignInRequiredError, redirect_to_staff_sign_in)
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
+    app.add_middleware(
+        GZipMiddleware, minimum_size=2048, compresslevel=3, exclude_content_types=COMPRESSED_CONTENT_TYPES
+    )
     app.add_middleware(RequestLogMiddleware)
 
     for router in ROUTERS:

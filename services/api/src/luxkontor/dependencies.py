@@ -5,7 +5,9 @@ from uuid import UUID
 
 from fastapi import Depends, Path
 from fastapi.requests import HTTPConnection
+from pydantic import BeforeValidator
 
+from luxkontor.errors import NotFoundError
 from luxkontor.settings import Settings
 
 
@@ -14,5 +16,13 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return settings
 
 
+def parse_path_id(text: str) -> UUID:
+    """IDs are opaque to clients, so a malformed one is answered like any other unknown ID."""
+    try:
+        return UUID(text)
+    except ValueError:
+        raise NotFoundError("id", text[:64]) from None
+
+
 AppSettings = Annotated[Settings, Depends(get_settings)]
-PathId = Annotated[UUID, Path(alias="id")]
+PathId = Annotated[UUID, Path(alias="id"), BeforeValidator(parse_path_id)]

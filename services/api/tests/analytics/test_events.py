@@ -38,6 +38,12 @@ async def test_guests_event_is_anonymous(anonymous_client, session_factory):
     assert await read_column(session_factory, AnalyticsEvent.user_id) == [None]
 
 
+async def test_event_requires_only_its_name(anonymous_client, session_factory):
+    await send_events(anonymous_client, {"name": "product_viewed"}, {"name": "product_viewed"})
+
+    assert await read_column(session_factory, AnalyticsEvent.name) == ["product_viewed", "product_viewed"]
+
+
 async def test_invalid_token_is_not_treated_as_a_guest(anonymous_client):
     anonymous_client.headers["Authorization"] = "Bearer expired"
 

@@ -2,10 +2,11 @@
 
 from enum import StrEnum
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AwareDatetime, Field
 
+from luxkontor.database import get_current_time
 from luxkontor.schemas import ApiModel, Quantity
 
 MAX_BATCH_SIZE = 100
@@ -54,9 +55,9 @@ class AnalyticsProperties(ApiModel, extra="forbid"):
 
 
 class AnalyticsEventRequest(ApiModel, extra="forbid"):
-    id: UUID = Field(description="Chosen by the app, so that an event that is sent twice is stored once.")
+    id: UUID = Field(default_factory=uuid4, description="An event that is sent twice with one id is stored once.")
     name: AnalyticsEventName
-    at: AwareDatetime
+    at: AwareDatetime = Field(default_factory=get_current_time)
     properties: AnalyticsProperties = Field(default_factory=AnalyticsProperties)
 
 
