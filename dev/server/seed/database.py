@@ -5,13 +5,14 @@ from itertools import chain
 from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.server.accounts import seed_accounts
+from dev.server.accounts import AccountName, seed_accounts
 from dev.server.databases import get_database_url
 from dev.server.seed import rows
 from dev.server.seed.catalogs import build_sample_catalog, generate_catalog
 from dev.server.seed.media.assignment import assign_datasheets, assign_images
 from dev.server.seed.orders import seed_orders
 from dev.server.seed.products import SeedProduct
+from dev.server.seed.projects import seed_projects
 from dev.server.staff import seed_staff
 from luxkontor.accounts.models import Company
 from luxkontor.catalog.models import Category, Product, Variant
@@ -25,7 +26,7 @@ from luxkontor.stock.models import StockLevel
 async def seed_database(database_name: str, *, product_count: int | None = None) -> None:
     """Seed an empty database.
 
-    product_count selects a generated catalog with five variants per product, no datasheets and no orders.
+    product_count selects a generated catalog with five variants per product, and no datasheets, orders or projects.
     """
     database_url = get_database_url(database_name)
     async with open_session_factory(database_url) as session_factory, session_factory.begin() as session:
@@ -36,6 +37,7 @@ async def seed_database(database_name: str, *, product_count: int | None = None)
         await seed_staff(session)
         if product_count is None:
             await seed_orders(session, users)
+            await seed_projects(session, users[AccountName.CUSTOMER])
 
 
 def _prepare_products(product_count: int | None) -> list[SeedProduct]:

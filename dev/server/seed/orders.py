@@ -21,6 +21,7 @@ from luxkontor.notifications.models import Notification
 from luxkontor.orders.models import ORDER_NUMBERS, Order
 from luxkontor.orders.state_machine import place_order, update_order_status
 from luxkontor.orders.values import OrderStatus, PaymentMethod
+from luxkontor.payments.models import PaymentAttempt, PaymentStatus
 from luxkontor.stock.models import StockLevel
 
 LAST_ORDER_NUMBER_BEFORE_SEED = 404
@@ -101,6 +102,8 @@ async def _advance_order(session: AsyncSession, order: Order, template: OrderTem
     previous_status, elapsed_days, local_time = TRANSITIONS[status]
     await _advance_order(session, order, template, previous_status)
     with time_machine.travel(_get_event_time(template, elapsed_days, local_time)):
+        if status is OrderStatus.RECEIVED:
+            session.add(PaymentAttempt(order_id=order.id, amount=order.gross, status=PaymentStatus.SUCCEEDED))
         await update_order_status(session, order_id=order.id, status=status, tracking=SAMPLE_TRACKING)
 
 

@@ -15,6 +15,7 @@ from luxkontor.jobs.models import Job
 from luxkontor.localization import Language
 from luxkontor.orders.models import Order
 from luxkontor.orders.values import OrderStatus
+from luxkontor.payments.models import PaymentAttempt
 from luxkontor.pricing.service import price_active_variants
 
 
@@ -92,6 +93,29 @@ async def test_customer_has_two_unread_notifications(dev_client):
     notifications = (await dev_client.get("/notifications")).json()["items"]
 
     assert [item["read"] for item in notifications].count(False) == 2
+
+
+async def test_paid_online_orders_have_a_successful_payment(session):
+    statement = select(PaymentAttempt.status).outerjoin_from(Order, PaymentAttempt)
+
+    statuses = await session.scalars(statement.where(Order.payment == "online", Order.status != "pending_payment"))
+
+    assert statuses.all() == ["succeeded", "succeeded"]
+
+
+async def test_customer_has_three_projects(dev_client):
+    projects = (await dev_client.get("/projects")).json()["items"]
+
+    item_counts = {project["name"]: len(project["items"]) for project in projects}
+    assert item_counts == {"Büro 2. OG": 2, "Parkplatz Nord": 14, "Lagerhalle West": 6}
+
+
+async def test_project_has_a_history(dev_client):
+    project = (await dev_client.get("/projects")).json()["items"][-1]
+
+    events = (await dev_client.get(f"/projects/{project['id']}/events")).json()["items"]
+
+    assert [event["type"] for event in events] == ["created", "item_added", "item_added", "item_changed"]
 
 
 async def test_seed_leaves_no_jobs(session):
