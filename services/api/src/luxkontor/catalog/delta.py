@@ -1,6 +1,5 @@
 """The catalog delta. PostgreSQL builds the JSON of the products, which is much faster than the ORM with Pydantic."""
 
-import json
 from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
@@ -33,8 +32,9 @@ SELECT_PRODUCTS = """
     FROM products
 """
 
+# As bytes, the JSON reaches the response without being decoded and encoded again.
 CHANGED_PRODUCTS_STATEMENT = text(f"""
-    SELECT id, "updatedAt" AS updated_at, CAST(row_to_json(product) AS text) AS json_text FROM (
+    SELECT id, "updatedAt" AS updated_at, convert_to(CAST(row_to_json(product) AS text), 'UTF8') AS json_bytes FROM (
         {SELECT_PRODUCTS} WHERE (updated_at, id) > (:updated_at, :id) ORDER BY updated_at, id LIMIT :page_size
     ) product
     ORDER BY updated_at, id
@@ -51,8 +51,8 @@ class CatalogCursor(BaseModel, extra="forbid"):
     categories_updated_at: CursorTime = EPOCH
 
 
-async def read_catalog_json(connection: AsyncConnection, *, since: str | None, page_size: int) -> str:
-    """Return the CatalogPage of the changes after the cursor since, as JSON text."""
+async def read_catalog_json(connection: AsyncConnection, *, since: str | None, page_size: int) -> bytes:
+    """Return the CatalogPage of the changes after the cursor since, as UTF-8 JSON."""
     cursor = decode_cursor(since, CatalogCursor)
     products = (
         await connection.execute(CHANGED_PRODUCTS_STATEMENT, {**cursor.model_dump(), "page_size": page_size})
@@ -65,9 +65,10 @@ async def read_catalog_json(connection: AsyncConnection, *, since: str | None, p
         cursor.categories_updated_at = max(category.updated_at for category in categories)
     remaining_count = (await connection.execute(CHANGED_PRODUCT_COUNT_STATEMENT, cursor.model_dump())).scalar_one()
 
-    products_json = ",".join(product.json_text for product in products)
-    categories_json = ",".join(CategoryResponse.model_validate(category).model_dump_json() for category in categories)
-    return (
-        f'{{"categories":[{categories_json}],"products":[{products_json}],"nextCursor":"{encode_cursor(cursor)}",'
-        f'"hasMore":{json.dumps(remaining_count > 0)},"remainingCount":{remaining_count}}}'
+    return b'{"categories":[%b],"products":[%b],"nextCursor":"%b","hasMore":%b,"remainingCount":%d}' % (
+        b",".join(CategoryResponse.model_validate(category).model_dump_json().encode() for category in categories),
+        b",".join(product.json_bytes for product in products),
+        encode_cursor(cursor).encode(),
+        b"true" if remaining_count > 0 else b"false",
+        remaining_count,
     )
