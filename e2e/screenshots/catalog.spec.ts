@@ -33,7 +33,7 @@ test("catalog", async ({ app, page }) => {
   await app.pressControl(t("catalog.removeRestrictions"));
   await expect(app.getText(t("products.inStock"))).toBeVisible();
   await page.context().setOffline(true);
-  await expect(app.getText(t("products.stockOfflineCompact"))).toBeVisible();
+  await expect(app.getText(t("catalog.offlineBanner", { time: "" }))).toBeVisible();
   await captureScreen(page, "catalog-offline");
 
   await app.pressControl(/Tero 150/);
@@ -72,19 +72,6 @@ test("product", async ({ app, page }) => {
   await captureScreen(page, "product-image");
   await app.pressControl(t("common.close"));
 
-  await app.pressControl(t("projects.addToProject"));
-  await page.getByLabel(t("projects.field_name")).fill("Büro 2. OG");
-  await captureScreen(page, "product-add-to-project");
-  await app.pressControl(t("projects.add"));
-  await app.pressControl(t("projects.open"));
-  await app.pressControl(t("projects.addProduct"));
-  await app.pressControl(t("projects.searchCatalog"));
-  await app.getControl(t("catalog.searchPlaceholder"), "searchbox").fill(BOLLARD.articleNo);
-  await app.pressControl(/Vero 80/);
-  await expect(app.getControl(t("catalog.addToProject"))).toBeVisible();
-  await captureScreen(page, "product-for-project");
-
-  await app.openPath(`p/${DOWNLIGHT.articleNo}`);
   await app.getText(t("catalog.priceNote")).scrollIntoViewIfNeeded();
   await captureScreen(page, "product-specs");
 
@@ -99,4 +86,24 @@ test("product", async ({ app, page }) => {
   await app.openPath("p/XY-123");
   await expect(app.getText(t("catalog.notFoundTitle"))).toBeVisible();
   await captureScreen(page, "product-not-found");
+});
+
+test("adding to a project", async ({ app, page }) => {
+  const { t } = app;
+  await app.launchApp({ path: `p/${DOWNLIGHT.articleNo}` });
+  await app.pressControl(t("projects.addToProject"));
+  await page.getByLabel(t("projects.field_name")).fill("Büro 2. OG");
+  await captureScreen(page, "product-add-to-project");
+
+  await app.pressControl(t("projects.add"));
+  await app.pressControl(t("projects.open"));
+  await app.pressControl(t("projects.addProduct"));
+  await app.pressControl(t("projects.searchCatalog"));
+  await expect(app.getText(t("products.lowStock"))).toBeVisible();
+  await captureScreen(page, "catalog-for-project");
+
+  await app.getControl(t("catalog.searchPlaceholder"), "searchbox").fill(BOLLARD.articleNo);
+  await app.pressControl(/Vero 80/);
+  await expect(app.getControl(t("catalog.addToProject"))).toBeVisible();
+  await captureScreen(page, "product-for-project");
 });

@@ -21,8 +21,8 @@ export const catalog = {
     en: "Check the spelling or search with fewer words.",
   },
   noFilterMatchMessage: {
-    de: "Mit dieser Kategorie und diesen Filtern passt kein Produkt.",
-    en: "No product matches with this category and these filters.",
+    de: "Kein Produkt passt zur gewählten Kategorie und zu den Filtern.",
+    en: "No product matches the chosen category and filters.",
   },
   removeRestrictions: { de: "Im ganzen Katalog suchen", en: "Search the whole catalog" },
   showAllProducts: { de: "Alle Produkte anzeigen", en: "Show all products" },

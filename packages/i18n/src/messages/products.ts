@@ -4,7 +4,7 @@ export const products = {
   discontinued: { de: "Nicht mehr lieferbar", en: "Discontinued" },
   stockChecking: { de: "Wird geprüft …", en: "Checking…" },
   stockOffline: { de: "Bestand offline nicht verfügbar", en: "Stock unavailable offline" },
-  stockOfflineCompact: { de: "Bestand offline", en: "Unavailable offline" },
+  stockOfflineCompact: { de: "Offline", en: "Unavailable offline" },
   stockCount: { de: "{{count}} auf Lager", en: "{{count}} in stock" },
   inStock: { de: "Auf Lager", en: "In stock" },
   lowStock: { de: "Wenige", en: "Few left" },

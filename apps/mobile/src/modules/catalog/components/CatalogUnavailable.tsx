@@ -9,12 +9,12 @@ import { useCatalogSync } from "../../products/hooks/useCatalogSync";
 /** Replaces a screen's content after the first catalog download has failed. */
 export function CatalogUnavailable() {
   const { t } = useTranslation();
-  const { error, retrySync } = useCatalogSync();
+  const { isRunning, error, retrySync } = useCatalogSync();
   const messageKey = isNetworkError(error) ? "catalog.firstDownloadOffline" : getErrorMessageKey(error);
   return (
     <ScrollContent>
       <EmptyState icon={CloudOff} title={t("products.downloadFailed")} message={t(messageKey)}>
-        <Button label={t("common.retry")} onPress={retrySync} />
+        <Button label={t("common.retry")} isLoading={isRunning} onPress={retrySync} />
       </EmptyState>
     </ScrollContent>
   );

@@ -37,8 +37,8 @@ function DownloadProgress({ downloadedCount, totalCount }: Pick<CatalogSync, "do
 export function CatalogSyncStatus() {
   const { t, formatDayAndTime } = useTranslation();
   const isOnline = useIsOnline();
-  const { isPending, completedAt, downloadedCount, totalCount, error, retrySync } = useCatalogSync();
-  const retryButton = <Button variant="link" label={t("common.retry")} onPress={retrySync} />;
+  const { isPending, completedAt, downloadedCount, totalCount, isRunning, error, retrySync } = useCatalogSync();
+  const retryButton = <Button variant="link" label={t("common.retry")} isLoading={isRunning} onPress={retrySync} />;
 
   if (isPending) return null;
   if (completedAt) {

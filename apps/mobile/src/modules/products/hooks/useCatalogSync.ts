@@ -9,7 +9,8 @@ export interface CatalogSync {
   completedAt: string | undefined;
   downloadedCount: number;
   totalCount: number;
-  /** The error of the last run, or null when it succeeded or another run is in progress. */
+  isRunning: boolean;
+  /** The error of the last run, or null when it succeeded or another run has progress to show. */
   error: unknown;
   retrySync: () => void;
 }
@@ -24,7 +25,8 @@ export function useCatalogSync(): CatalogSync {
     completedAt,
     downloadedCount,
     totalCount: downloadedCount + remainingCount,
-    error: isRunning ? null : error,
+    isRunning,
+    error: isRunning && downloadedCount > 0 ? null : error,
     retrySync: () => requestSync("catalog"),
   };
 }
