@@ -1,8 +1,8 @@
 import { ActivityIndicator, type ViewStyle } from "react-native";
 
+import { RADII, TOUCH_SIZE } from "../theme/tamaguiConfig";
 import { useColors } from "../theme/ThemeProvider";
 import { Icon, type IconSource } from "./Icon";
-import { XStack } from "./Stacks";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -10,8 +10,20 @@ const VARIANTS = {
   primary: { background: "accent", color: "on-accent", padding: 16 },
   secondary: { background: "surface-muted", color: "text", padding: 16 },
   danger: { background: "danger-surface", color: "danger", padding: 16 },
-  link: { background: "transparent", color: "accent-text", padding: 0 },
+  link: { background: undefined, color: "accent-text", padding: 0 },
 } as const;
+
+// The Touchable itself has this style. Unlike CSS, Yoga would grow a child with flexGrow to the height of the screen.
+const BUTTON_STYLE: ViewStyle = {
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "center",
+  gap: 8,
+  minWidth: TOUCH_SIZE,
+  minHeight: TOUCH_SIZE,
+  paddingVertical: 2,
+  borderRadius: RADII.control,
+};
 
 export interface ButtonProps {
   label: string;
@@ -28,28 +40,27 @@ export interface ButtonProps {
 }
 
 export function Button(buttonProps: ButtonProps) {
-  const { label, onPress, variant = "primary", icon, disabled, isLoading, isCompact, ...props } = buttonProps;
+  const { label, onPress, variant = "primary", icon, disabled, isLoading, isCompact, style, ...props } = buttonProps;
   const { background, color, padding } = VARIANTS[variant];
   const colors = useColors();
   return (
-    <Touchable onPress={() => onPress()} disabled={disabled || isLoading} aria-busy={isLoading} {...props}>
-      <XStack
-        flexGrow={1}
-        justifyContent="center"
-        gap={8}
-        minWidth="touch"
-        minHeight="touch"
-        paddingHorizontal={isCompact ? padding / 2 : padding}
-        paddingVertical={2}
-        borderRadius="control"
-        backgroundColor={background}
-      >
-        {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
-        {icon && !isLoading && <Icon icon={icon} color={color} size={20} />}
-        <Text variant="strong" color={color} textAlign="center" flexShrink={1}>
-          {label}
-        </Text>
-      </XStack>
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled || isLoading}
+      aria-busy={isLoading}
+      style={{
+        ...BUTTON_STYLE,
+        paddingHorizontal: isCompact ? padding / 2 : padding,
+        backgroundColor: background && colors[background],
+        ...style,
+      }}
+      {...props}
+    >
+      {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
+      {icon && !isLoading && <Icon icon={icon} color={color} size={20} />}
+      <Text variant="strong" color={color} textAlign="center" flexShrink={1}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { Pressable, type PressableProps, type ViewStyle } from "react-native";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children"> {
-  /** Placement within the parent, such as flex. The child draws the control. */
   style?: ViewStyle;
   children: ReactNode;
 }

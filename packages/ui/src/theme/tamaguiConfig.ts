@@ -3,11 +3,14 @@ import { createFont, createTamagui } from "@tamagui/core";
 import { COLORS } from "./colors";
 import { FONT_FAMILIES } from "./fonts";
 
+export const RADII = { badge: 6, control: 12, card: 16, pill: 999 };
+export const TOUCH_SIZE = 48;
+
 const size = { body: 16 };
 
 export const tamaguiConfig = createTamagui({
   themes: COLORS,
-  tokens: { radius: { badge: 6, control: 12, card: 16, pill: 999 }, size: { touch: 48 }, space: {}, zIndex: {} },
+  tokens: { radius: RADII, size: { touch: TOUCH_SIZE }, space: {}, zIndex: {} },
   fonts: {
     body: createFont({ family: FONT_FAMILIES.body, size }),
     medium: createFont({ family: FONT_FAMILIES.medium, size }),
