@@ -13,7 +13,7 @@ export interface FileService {
   writeTextFile(location: FileLocation, text: string): Promise<void>;
   /** Renders html as an A4 PDF without margins. It may use the fonts "IBM Plex Sans" and "IBM Plex Mono". */
   writePdfFile(location: FileLocation, html: string): Promise<void>;
-  /** Opens the file in the system viewer. */
+  /** Opens the file in the system viewer, or else in the share sheet. */
   viewFile(location: FileLocation, title: string): Promise<void>;
   /** Hands the file to the system share sheet. */
   shareFile(location: FileLocation): Promise<void>;

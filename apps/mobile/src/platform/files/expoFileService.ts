@@ -40,7 +40,10 @@ export const expoFileService: FileService = {
     await new File(uri).move(getFile(location), { overwrite: true });
   },
   async viewFile(location, title) {
-    await getFile(location).preview({ title });
+    const file = getFile(location);
+    // Android has no viewer of its own, and a managed device can lack an app that provides one.
+    if (await file.canPreview()) await file.preview({ title });
+    else await expoFileService.shareFile(location);
   },
   async shareFile(location) {
     const file = getFile(location);

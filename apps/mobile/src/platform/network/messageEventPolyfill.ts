@@ -8,6 +8,6 @@ class MessageEventPolyfill extends Event {
   }
 }
 
-globalThis.MessageEvent ??= MessageEventPolyfill as typeof MessageEvent;
+if (!("MessageEvent" in globalThis)) Object.assign(globalThis, { MessageEvent: MessageEventPolyfill });
 
 export {};
