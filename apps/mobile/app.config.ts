@@ -36,6 +36,8 @@ const config: ExpoConfig = {
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // On an iPhone in landscape, the keyboard leaves no room for a form. An iPad keeps all orientations.
+      UISupportedInterfaceOrientations: ["UIInterfaceOrientationPortrait"],
     },
   },
   android: {

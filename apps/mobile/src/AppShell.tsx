@@ -1,7 +1,6 @@
-import { ToastViewport, YStack } from "@luxkontor/ui";
+import { KeyboardAvoider, ToastViewport, YStack } from "@luxkontor/ui";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { OnboardingScreen } from "./modules/onboarding/screens/OnboardingScreen";
@@ -26,13 +25,12 @@ export function AppShell() {
       <StatusBar style="auto" />
       <SignInLinkHandler />
       <YStack flex={1} paddingLeft={insets.left} paddingRight={insets.right} backgroundColor="background">
-        {/* Shrinks every screen to the area above the keyboard. Edge-to-edge Android does not resize the window. */}
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <KeyboardAvoider>
           <YStack flex={1}>
             {isOnboardingComplete ? <AppNavigation /> : <OnboardingScreen />}
             <ToastViewport edge="bottom" />
           </YStack>
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
       </YStack>
     </>
   );

@@ -1,9 +1,12 @@
 export { ConsumedInset } from "./layout/ConsumedInset";
+export { KeyboardAvoider } from "./layout/KeyboardAvoider";
 export { Screen } from "./layout/Screen";
 export { MAX_CONTENT_WIDTH, ScrollContent } from "./layout/ScrollContent";
 export { Section } from "./layout/Section";
 export { SplitView, useIsTablet } from "./layout/SplitView";
+export { useIsKeyboardVisible } from "./layout/useIsKeyboardVisible";
 export { ConfirmSheet } from "./overlays/ConfirmSheet";
+export { ScreenFocusContext, ScreenModal } from "./overlays/ScreenModal";
 export { Sheet } from "./overlays/Sheet";
 export { SlideIn } from "./overlays/SlideIn";
 export { ToastProvider, useShowToast } from "./overlays/ToastProvider";

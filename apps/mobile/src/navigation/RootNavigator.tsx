@@ -1,9 +1,7 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { ConsumedInset } from "@luxkontor/ui";
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
-import { ErrorBoundary } from "../components/ErrorBoundary";
 import { ProfilePane } from "../modules/account/components/ProfilePane";
 import { AccountScreen } from "../modules/account/screens/AccountScreen";
 import { AddressesPane } from "../modules/addresses/components/AddressesPane";
@@ -22,6 +20,7 @@ import { ProjectScreen } from "../modules/projects/screens/ProjectScreen";
 import { SharedProjectScreen } from "../modules/projects/screens/SharedProjectScreen";
 import { SignInScreen } from "../modules/session/screens/SignInScreen";
 import type { RootStackParamList } from "./routes";
+import { ScreenBoundary } from "./ScreenBoundary";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -34,8 +33,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 };
 
 function renderScreenLayout({ options, children }: { options: NativeStackNavigationOptions; children: ReactElement }) {
-  const content = <ErrorBoundary>{children}</ErrorBoundary>;
-  return options.headerShown === false ? content : <ConsumedInset edge="top">{content}</ConsumedInset>;
+  return <ScreenBoundary consumedEdge={options.headerShown === false ? null : "top"}>{children}</ScreenBoundary>;
 }
 
 export function RootNavigator() {

@@ -1,30 +1,20 @@
-import { DarkTheme, XStack } from "@luxkontor/ui";
+import { DarkTheme, useIsKeyboardVisible, XStack } from "@luxkontor/ui";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { useSyncExternalStore } from "react";
-import { Keyboard } from "react-native";
 
 import { useCartLineCount } from "../modules/cart/hooks/useCartLineCount";
 import type { TabParamList } from "./routes";
 import { TabBarItem } from "./TabBarItem";
 
-function subscribeToKeyboard(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener("keyboardDidShow", listener),
-    Keyboard.addListener("keyboardDidHide", listener),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const cartLineCount = useCartLineCount();
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const isKeyboardVisible = useIsKeyboardVisible();
   if (isKeyboardVisible) return null;
 
   const bar = (
     <XStack
       role="tablist"
       paddingTop={8}
-      paddingBottom={Math.max(insets.bottom - 8, 6)}
+      paddingBottom={Math.max(insets.bottom, 6)}
       borderTopWidth={1}
       borderColor="border"
       backgroundColor="surface"

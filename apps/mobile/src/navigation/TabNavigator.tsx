@@ -1,8 +1,6 @@
-import { ConsumedInset } from "@luxkontor/ui";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
-import { ErrorBoundary } from "../components/ErrorBoundary";
 import { CartScreen } from "../modules/cart/screens/CartScreen";
 import { CatalogScreen } from "../modules/catalog/screens/CatalogScreen";
 import { useCheckoutOutcomeToast } from "../modules/checkout/hooks/useCheckoutOutcomeToast";
@@ -11,16 +9,13 @@ import { ProjectsScreen } from "../modules/projects/screens/ProjectsScreen";
 import { ScanScreen } from "../modules/scanner/screens/ScanScreen";
 import { useSessionEndNotice } from "../modules/session/hooks/useSessionEndNotice";
 import type { TabParamList } from "./routes";
+import { ScreenBoundary } from "./ScreenBoundary";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function renderScreenLayout({ children }: { children: ReactElement }) {
-  return (
-    <ConsumedInset edge="bottom">
-      <ErrorBoundary>{children}</ErrorBoundary>
-    </ConsumedInset>
-  );
+  return <ScreenBoundary consumedEdge="bottom">{children}</ScreenBoundary>;
 }
 
 export function TabNavigator() {

@@ -8,6 +8,7 @@ export const common = {
   close: { de: "Schließen", en: "Close" },
   delete: { de: "Löschen", en: "Delete" },
   done: { de: "Fertig", en: "Done" },
+  next: { de: "Weiter", en: "Next" },
   remove: { de: "Entfernen", en: "Remove" },
   retry: { de: "Erneut versuchen", en: "Try again" },
   save: { de: "Speichern", en: "Save" },

@@ -2,13 +2,15 @@ import { useTranslation } from "@luxkontor/i18n";
 import { Theme, useThemeName } from "@tamagui/core";
 import X from "lucide-react-native/icons/x";
 import type { PropsWithChildren, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
-import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
+import { Pressable, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { KeyboardAvoider } from "../layout/KeyboardAvoider";
 import { useIsTablet } from "../layout/SplitView";
 import { IconButton } from "../primitives/IconButton";
 import { XStack, YStack } from "../primitives/Stacks";
 import { Heading } from "../primitives/Heading";
+import { ScreenModal } from "./ScreenModal";
 import { SlideIn } from "./SlideIn";
 import { ToastViewport } from "./ToastViewport";
 
@@ -70,22 +72,12 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   const themeName = useThemeName();
   return (
     // iOS cannot present a view while another one is animating out, so the modal itself is not animated.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
+    <ScreenModal transparent animationType="none" label={props.title} onClose={props.onClose}>
       <Theme name={themeName} forceClassName>
-        <SafeAreaProvider>
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-            <SheetPanel {...props} />
-          </KeyboardAvoidingView>
-        </SafeAreaProvider>
+        <KeyboardAvoider>
+          <SheetPanel {...props} />
+        </KeyboardAvoider>
       </Theme>
-    </Modal>
+    </ScreenModal>
   );
 }

@@ -14,7 +14,10 @@ export function TextField({ label, error, hint, style, ...props }: TextFieldProp
       <Text variant="label">{label}</Text>
       <InputFrame
         aria-label={label}
+        accessibilityHint={error ?? hint}
         isInvalid={Boolean(error)}
+        // iOS scrolls the caret of a multiline field above the keyboard only if the field itself cannot scroll.
+        scrollEnabled={props.multiline ? false : undefined}
         style={[props.multiline && { minHeight: 96, paddingVertical: 12, textAlignVertical: "top" }, style]}
         {...props}
       />

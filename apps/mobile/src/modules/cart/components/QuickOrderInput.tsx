@@ -36,6 +36,7 @@ export function QuickOrderInput({ text, onChangeText, onReviewed }: QuickOrderIn
           hint={t("cart.quickOrderHint")}
           error={isTooLong ? t("cart.quickOrderTooLong", { limit: MAX_LINE_COUNT }) : undefined}
           multiline
+          scrollEnabled
           autoCapitalize="characters"
           autoCorrect={false}
           spellCheck={false}

@@ -1,14 +1,14 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { COLORS, DarkTheme, IconButton, Text, XStack } from "@luxkontor/ui";
+import { COLORS, DarkTheme, IconButton, ScreenModal, Text, XStack } from "@luxkontor/ui";
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import X from "lucide-react-native/icons/x";
 import { useRef, useState } from "react";
-import { Modal, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
 import { useServices } from "../../../../runtime/useRuntime";
@@ -96,19 +96,10 @@ function ViewerContent({ items, initialIndex, onClose }: ImageViewerProps) {
 export function ImageViewer(props: ImageViewerProps) {
   const { t } = useTranslation();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={t("catalog.productImage")}
-      onRequestClose={props.onClose}
-    >
-      <SafeAreaProvider>
-        <DarkTheme>
-          <ViewerContent {...props} />
-        </DarkTheme>
-      </SafeAreaProvider>
-    </Modal>
+    <ScreenModal animationType="fade" label={t("catalog.productImage")} onClose={props.onClose}>
+      <DarkTheme>
+        <ViewerContent {...props} />
+      </DarkTheme>
+    </ScreenModal>
   );
 }
