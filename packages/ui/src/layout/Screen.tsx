@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { XStack, YStack } from "../primitives/Stacks";
+import { MAX_CONTENT_WIDTH } from "./ScrollContent";
 import { Heading } from "../primitives/Heading";
 
 interface ScreenProps {
@@ -29,15 +30,15 @@ export function Screen({ title, actions, footer, children }: PropsWithChildren<S
       <YStack flex={1}>{children}</YStack>
       {footer ? (
         <YStack
-          gap={8}
-          paddingHorizontal={16}
           paddingTop={12}
           paddingBottom={Math.max(insets.bottom, 12)}
           borderTopWidth={1}
           borderColor="border"
           backgroundColor="surface"
         >
-          {footer}
+          <YStack alignSelf="center" gap={8} width="100%" maxWidth={MAX_CONTENT_WIDTH} paddingHorizontal={16}>
+            {footer}
+          </YStack>
         </YStack>
       ) : null}
     </YStack>
