@@ -10,6 +10,10 @@ import { AUTH_WINDOW_NAME } from "./FakePopupBrowserService";
 prepareZXingModule({ overrides: { locateFile: (fileName: string) => `/vendor/${fileName}` } });
 Object.assign(globalThis, { BarcodeDetector });
 
+// react-native-web ignores the thumbColor of a Switch that is on.
+const SWITCH_THUMB_RULE = 'div:has(+ input[role="switch"]) { background-color: white !important; }';
+document.head.insertAdjacentHTML("beforeend", `<style>${SWITCH_THUMB_RULE}</style>`);
+
 // A popup only carries its redirect URL back to the window that opened it.
 if (window.name !== AUTH_WINDOW_NAME) {
   const services = createPreviewServices();

@@ -52,7 +52,6 @@ test("cart and checkout", async ({ app, page }) => {
 
   await page.unroute("**/checkout");
   await expect(app.getText(t("checkout.placedTitle"))).toBeVisible();
-  await app.pressControl(t("notifications.dismissBanner"));
   await captureScreen(page, "checkout-confirmation");
 });
 
@@ -72,7 +71,6 @@ test("offline cart and payment", async ({ app, context, page, server }) => {
 
   const { items: orders } = await readBody(user.api.GET("/orders"));
   await server.requestJson(`/dev/orders/${orders[0].id}/expire`, {});
-  await app.pressControl(t("notifications.dismissBanner"));
   await expect(app.getText(t("checkout.paymentFailedTitle"))).toBeVisible();
   await captureScreen(page, "checkout-payment-failed");
 });

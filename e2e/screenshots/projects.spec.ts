@@ -147,6 +147,41 @@ test("changed prices and a conflict", async ({ app, context, server }) => {
   await captureText(app, t("projects.keepBoth"), "project-conflict-sheet");
 });
 
+test("a rejected change", async ({ app, page, server }) => {
+  const { t, language } = app;
+  const user = await server.createUser("customer", { language });
+  const project = await createServerProject(user, createOfficeFields(app));
+  await app.launchApp({ email: user.email, path: "projects" });
+  await app.pressControl(new RegExp(project.name));
+
+  const json = { error: { code: "validation_failed", message: "project is invalid" } };
+  await page.route(`${server.apiUrl}/projects`, (route) => route.fulfill({ status: 422, json }));
+  await app.pressControl(t("common.increaseQuantity"));
+  await captureText(app, t("projects.rejectedMessage"), "project-rejected");
+});
+
+test("a deletion that conflicts with an edit", async ({ app, context, server }) => {
+  const { t, language } = app;
+  const user = await server.createUser("customer", { language });
+  const project = await createServerProject(user, createOfficeFields(app));
+  await app.launchApp({ email: user.email, path: "projects" });
+  await app.pressControl(new RegExp(project.name));
+
+  await context.setOffline(true);
+  await app.pressControl(t("projects.moreActions"));
+  await app.pressControl(t("projects.delete"));
+  await captureText(app, t("projects.deleteTitle"), "project-deletion");
+  await app.pressControl(t("projects.delete"));
+  await expect(app.getText(t("projects.emptyTitle"))).toBeVisible();
+
+  await saveServerProject(user, { ...project, clientName: "Hansen Immobilien SE" });
+  await context.setOffline(false);
+  await app.pressControl(new RegExp(project.name));
+  await captureText(app, t("projects.conflict_deletedLocally"), "project-deletion-conflict");
+  await app.pressControl(t("projects.resolveConflict"));
+  await captureText(app, t("projects.keepProject"), "project-deletion-conflict-sheet");
+});
+
 test("a shared project", async ({ app, page, server }) => {
   const { t, language } = app;
   const user = await server.createUser("customer", { language });

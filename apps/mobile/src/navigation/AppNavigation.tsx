@@ -44,7 +44,7 @@ export function AppNavigation() {
       onStateChange={trackScreenView}
     >
       <RootNavigator />
-      <NotificationHost />
+      <NotificationHost navigation={navigationRef} />
     </NavigationContainer>
   );
 }

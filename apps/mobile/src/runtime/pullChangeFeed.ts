@@ -1,6 +1,7 @@
 import { defineStoredValue } from "../database/storedValue";
 import type { SqlConnection } from "../platform/sql/SqlDatabase";
-import type { DataContext, DataTopic } from "./DataContext";
+import type { DataContext } from "./DataContext";
+import { markAsSynced, type SyncedTopic } from "./firstSync";
 
 interface ChangePage<Item> {
   items: Item[];
@@ -9,7 +10,7 @@ interface ChangePage<Item> {
 }
 
 interface ChangeFeed<Item> {
-  topic: DataTopic;
+  topic: SyncedTopic;
   fetchPage: (cursor: string | undefined) => Promise<ChangePage<Item>>;
   storeItems: (transaction: SqlConnection, items: Item[]) => Promise<void>;
   /** What the feed depends on besides the owner, such as the company. When its ID changes, the feed restarts. */
@@ -35,11 +36,12 @@ export async function pullChangeFeed<Item>(context: DataContext, feed: ChangeFee
   let page: ChangePage<Item>;
   do {
     page = await feed.fetchPage(cursor);
-    if (page.items.length === 0) return;
+    if (page.items.length === 0) break;
     cursor = page.syncCursor;
     await writeData([topic], async (transaction) => {
       await feed.storeItems(transaction, page.items);
       await storedPosition.writeValue(transaction, ownerId, { scopeId: scope?.id, cursor });
     });
   } while (page.nextCursor !== null);
+  await markAsSynced(context, topic);
 }

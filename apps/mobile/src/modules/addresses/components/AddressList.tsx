@@ -5,6 +5,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 
 import { ErrorState } from "../../../components/ErrorState";
+import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
 import type { Address } from "../data/addresses";
 import { useAddresses } from "../hooks/useAddresses";
 import { formatAddress } from "../lib/formatAddress";
@@ -22,7 +23,11 @@ export function AddressList({ isEditable, onEdit, onDelete }: AddressListProps) 
   if (addressesQuery.isPending) return <ListSkeleton rowCount={2} />;
   if (addressesQuery.isError) return <ErrorState error={addressesQuery.error} onRetry={addressesQuery.refetch} />;
   if (addressesQuery.data.length === 0) {
-    return <EmptyState icon={MapPin} title={t("addresses.emptyTitle")} message={t("addresses.emptyMessage")} />;
+    return (
+      <FirstSyncBoundary topic="addresses">
+        <EmptyState icon={MapPin} title={t("addresses.emptyTitle")} message={t("addresses.emptyMessage")} />
+      </FirstSyncBoundary>
+    );
   }
   return (
     <>

@@ -2,6 +2,7 @@ import { isApiError, readBody, type Schemas } from "@luxkontor/api-client";
 
 import { defineStoredValue } from "../../../database/storedValue";
 import type { DataContext } from "../../../runtime/DataContext";
+import { markAsSynced } from "../../../runtime/firstSync";
 import { formatAddress } from "../lib/formatAddress";
 
 export type Address = Schemas["AddressResponse"];
@@ -13,10 +14,12 @@ export async function readAddresses({ database, ownerId }: DataContext): Promise
   return (await storedAddresses.readValue(database, ownerId)) ?? [];
 }
 
-export async function syncAddresses({ api, ownerId, user, writeData }: DataContext): Promise<void> {
+export async function syncAddresses(context: DataContext): Promise<void> {
+  const { api, ownerId, user, writeData } = context;
   if (!user) return;
   const { items } = await readBody(api.GET("/me/addresses"));
   await writeData(["addresses"], (transaction) => storedAddresses.writeValue(transaction, ownerId, items));
+  await markAsSynced(context, "addresses");
 }
 
 /** Returns an identical address instead of adding it twice, so a retry after a lost response is safe. */

@@ -1,7 +1,7 @@
-import { isNetworkError } from "@luxkontor/api-client";
 import { useCallback } from "react";
 
 import { getCurrentContext } from "../../../runtime/AppRuntime";
+import { logUnexpectedError } from "../../../runtime/logUnexpectedError";
 import { useRuntime } from "../../../runtime/useRuntime";
 import { type AnalyticsEventName, type AnalyticsProperties, trackEvent } from "../data/events";
 
@@ -10,10 +10,7 @@ export function useTrackEvent(): (name: AnalyticsEventName, properties?: Analyti
   const runtime = useRuntime();
   return useCallback(
     (name, properties) => {
-      trackEvent(getCurrentContext(runtime), name, properties).catch((error: unknown) => {
-        // A sign-out aborts the write with a NetworkError.
-        if (!isNetworkError(error)) console.warn(`event "${name}" was not queued`, error);
-      });
+      trackEvent(getCurrentContext(runtime), name, properties).catch(logUnexpectedError);
     },
     [runtime],
   );

@@ -1,10 +1,11 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { HintCard, ListSkeleton } from "@luxkontor/ui";
+import { HintCard } from "@luxkontor/ui";
 import Bell from "lucide-react-native/icons/bell";
 
+import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { NotificationRow } from "../../notifications/components/NotificationRow";
-import { useIsInboxLoading, useNotifications } from "../../notifications/hooks/useNotifications";
+import { useNotifications } from "../../notifications/hooks/useNotifications";
 import { useOpenNotification } from "../../notifications/hooks/useOpenNotification";
 import { RECENT_ITEM_COUNT, RecentSection } from "./RecentSection";
 
@@ -13,9 +14,10 @@ export function RecentNotifications() {
   const navigation = useAppNavigation();
   const openNotification = useOpenNotification();
   const notificationsQuery = useNotifications(RECENT_ITEM_COUNT);
-  const isLoading = useIsInboxLoading();
   const emptyState = (
-    <HintCard icon={Bell} title={t("notifications.emptyTitle")} message={t("notifications.emptyMessage")} />
+    <FirstSyncBoundary topic="notifications" isCompact>
+      <HintCard icon={Bell} title={t("notifications.emptyTitle")} message={t("notifications.emptyMessage")} />
+    </FirstSyncBoundary>
   );
   return (
     <RecentSection
@@ -26,7 +28,7 @@ export function RecentNotifications() {
       renderRow={(item) => (
         <NotificationRow key={item.id} notification={item} isCompact onPress={() => openNotification(item)} />
       )}
-      emptyState={isLoading ? <ListSkeleton rowCount={2} /> : emptyState}
+      emptyState={emptyState}
     />
   );
 }

@@ -1,16 +1,15 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Button, Card, HintCard, ListSkeleton } from "@luxkontor/ui";
+import { Button, HintCard } from "@luxkontor/ui";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import Package from "lucide-react-native/icons/package";
 import Tag from "lucide-react-native/icons/tag";
 
-import { ErrorState } from "../../../components/ErrorState";
+import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
 import { useAppNavigation, useOpenTab } from "../../../navigation/useAppNavigation";
-import { useDataContext, useSyncStatus } from "../../../runtime/useRuntime";
 import { useCurrentUser } from "../../auth/hooks/useCurrentUser";
 import { OrderRow } from "../../orders/components/OrderRow";
-import { useHasSyncedOrders, useOrders } from "../../orders/hooks/useOrders";
+import { useOrders } from "../../orders/hooks/useOrders";
 import { useSignIn } from "../../session/hooks/useSignIn";
 import { getAccountStatus } from "../lib/getAccountStatus";
 import { RECENT_ITEM_COUNT, RecentSection } from "./RecentSection";
@@ -44,24 +43,10 @@ function NoOrdersHint() {
   );
 }
 
-/** A customer's order history is unknown until its first sync has completed. */
-function EmptyOrders() {
-  const { requestSync, user } = useDataContext();
-  const hasSynced = useHasSyncedOrders();
-  const { error } = useSyncStatus("orders");
-
-  if (hasSynced || user?.role !== "customer") return <NoOrdersHint />;
-  if (!error) return <ListSkeleton rowCount={2} />;
-  return (
-    <Card>
-      <ErrorState error={error} onRetry={() => requestSync("orders")} />
-    </Card>
-  );
-}
-
 export function RecentOrders() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCustomer = useCurrentUser()?.role === "customer";
   const ordersQuery = useOrders({ limit: RECENT_ITEM_COUNT });
   return (
     <RecentSection
@@ -72,7 +57,15 @@ export function RecentOrders() {
       renderRow={(order) => (
         <OrderRow key={order.id} order={order} onPress={() => navigation.navigate("Order", { orderId: order.id })} />
       )}
-      emptyState={<EmptyOrders />}
+      emptyState={
+        isCustomer ? (
+          <FirstSyncBoundary topic="orders" isCompact>
+            <NoOrdersHint />
+          </FirstSyncBoundary>
+        ) : (
+          <NoOrdersHint />
+        )
+      }
     />
   );
 }

@@ -3,6 +3,7 @@ import { Button, HintCard } from "@luxkontor/ui";
 import PencilRuler from "lucide-react-native/icons/pencil-ruler";
 import { useState } from "react";
 
+import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
 import { useAppNavigation, useOpenTab } from "../../../navigation/useAppNavigation";
 import { ProjectRow } from "../../projects/components/ProjectRow";
 import { NewProjectSheet } from "../../projects/components/sheets/NewProjectSheet";
@@ -18,9 +19,11 @@ export function RecentProjects() {
   const openProject = (projectId: string): void => navigation.navigate("Project", { projectId });
 
   const emptyState = (
-    <HintCard icon={PencilRuler} title={t("dashboard.noProjectsTitle")} message={t("dashboard.noProjectsMessage")}>
-      <Button variant="secondary" label={t("dashboard.startProject")} onPress={() => setIsCreating(true)} />
-    </HintCard>
+    <FirstSyncBoundary topic="projects" isCompact>
+      <HintCard icon={PencilRuler} title={t("dashboard.noProjectsTitle")} message={t("dashboard.noProjectsMessage")}>
+        <Button variant="secondary" label={t("dashboard.startProject")} onPress={() => setIsCreating(true)} />
+      </HintCard>
+    </FirstSyncBoundary>
   );
   return (
     <>

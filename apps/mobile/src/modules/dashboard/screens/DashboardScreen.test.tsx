@@ -37,7 +37,7 @@ test("a new customer is offered the first order and the first project", async ()
   expect(await screen.findByText("Plan room by room")).toBeVisible();
 });
 
-test("an order history that could not be synced is not shown as empty", async () => {
+test("orders and projects that could not be synced are not shown as empty", async () => {
   const device = await createTestDevice(server, { user: await server.createUser(), isSynced: false });
   device.services.network.setMode("offline");
 
@@ -45,6 +45,7 @@ test("an order history that could not be synced is not shown as empty", async ()
 
   expect(await screen.findAllByRole("button", { name: "Try again" })).not.toEqual([]);
   expect(screen.queryByText("Ready for your first order")).toBeNull();
+  expect(screen.queryByText("Start your first project")).toBeNull();
 });
 
 test("the first project is created and opened from the dashboard", async () => {

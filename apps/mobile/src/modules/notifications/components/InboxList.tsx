@@ -5,6 +5,7 @@ import dayjs from "dayjs";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 
+import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
 import { useDataMutation } from "../../../runtime/useDataMutation";
 import { usePullToRefresh } from "../../../runtime/usePullToRefresh";
 import type { Notification } from "../data/notifications";
@@ -78,7 +79,9 @@ export function InboxList({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingBottom: 16 }}
         ListEmptyComponent={
-          <EmptyState icon={Bell} title={t("notifications.emptyTitle")} message={t("notifications.emptyMessage")} />
+          <FirstSyncBoundary topic="notifications">
+            <EmptyState icon={Bell} title={t("notifications.emptyTitle")} message={t("notifications.emptyMessage")} />
+          </FirstSyncBoundary>
         }
       />
     </YStack>

@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
 import { PushRelay } from "../../../../../../dev/testing/PushRelay";
+import { createDeviceWithCart, fetchOrders } from "../../../../tests/support/carts";
 import { createOrderingDevice } from "../../../../tests/support/createOrderingDevice";
 import { pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
@@ -52,6 +53,32 @@ describe("banner", () => {
     await screen.findByText("Order confirmed");
 
     await waitFor(() => expect(screen.queryByText("Order confirmed")).toBeNull());
+  });
+});
+
+describe("on the confirmation screen of an order", () => {
+  beforeEach(async () => {
+    ({ user, device } = await createDeviceWithCart());
+    await renderApp({ device, path: "cart" });
+    await pressControl("Checkout");
+    await pressControl(/^Place/);
+    await screen.findByText("Thank you for your order");
+    await waitFor(() => expect(device.services.push.badgeCount).toBe(1));
+  });
+
+  test("its receipt causes no banner, also after leaving", async () => {
+    await pressControl("Done");
+
+    await screen.findByRole("button", { name: "Notifications, 1 unread" });
+    expect(screen.queryByLabelText("Dismiss notification")).toBeNull();
+  });
+
+  test("a later status causes a banner", async () => {
+    const [{ id }] = await fetchOrders(user);
+
+    await server.setOrderStatus(id, "confirmed");
+
+    expect(await screen.findByText("Order confirmed")).toBeVisible();
   });
 });
 

@@ -6,6 +6,7 @@ import Tag from "lucide-react-native/icons/tag";
 import { STATUS_APPEARANCE } from "../../orders/components/statusAppearance";
 import type { Notification } from "../data/notifications";
 import { useNotificationOrder } from "../hooks/useNotifications";
+import { findReportedStatus } from "../lib/findReportedStatus";
 
 export const KIND_ICONS: Record<Notification["kind"], IconSource> = {
   order_status: Package,
@@ -15,10 +16,8 @@ export const KIND_ICONS: Record<Notification["kind"], IconSource> = {
 
 /** Returns the icon of the status that the notification reports, or else that of its kind. */
 function useNotificationIcon(notification: Notification): IconSource {
-  const timeline = useNotificationOrder(notification)?.timeline ?? [];
-  // A transition creates its notification first and its timeline entry right after it.
-  const entry = timeline.find(({ at }) => Date.parse(at) >= Date.parse(notification.at));
-  return entry ? STATUS_APPEARANCE[entry.status].icon : KIND_ICONS[notification.kind];
+  const status = findReportedStatus(notification, useNotificationOrder(notification));
+  return status ? STATUS_APPEARANCE[status].icon : KIND_ICONS[notification.kind];
 }
 
 export function NotificationIcon({

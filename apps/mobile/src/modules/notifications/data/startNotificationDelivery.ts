@@ -1,7 +1,7 @@
 import type { Unsubscribe } from "../../../platform/Unsubscribe";
 import { type AppRuntime, getCurrentContext, type RuntimeState, selectContext } from "../../../runtime/AppRuntime";
+import { logUnexpectedError } from "../../../runtime/logUnexpectedError";
 import { invalidateTopics } from "../../../runtime/queryClient";
-import { logUnexpectedError } from "../lib/logUnexpectedError";
 import { receiveLiveNotification, showDueNotifications, showDueNotificationsInTray } from "./dueNotifications";
 import type { Notification } from "./notifications";
 import { resetTray } from "./tray";

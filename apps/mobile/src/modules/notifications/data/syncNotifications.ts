@@ -1,18 +1,12 @@
 import { readBody } from "@luxkontor/api-client";
 
-import { defineStoredValue } from "../../../database/storedValue";
 import type { DataContext } from "../../../runtime/DataContext";
+import { hasSynced } from "../../../runtime/firstSync";
 import { pullChangeFeed } from "../../../runtime/pullChangeFeed";
 import { getInstallationId } from "./installationId";
 import { storeNotifications } from "./notifications";
 import { sendUnsentReads } from "./readState";
 import { updateTray } from "./tray";
-
-const storedHasSynced = defineStoredValue<boolean>("notifications.hasSynced");
-
-export async function hasSyncedNotifications({ database, ownerId }: DataContext): Promise<boolean> {
-  return (await storedHasSynced.readValue(database, ownerId)) ?? false;
-}
 
 /** Sends the read state and fills the inbox. It is the only writer of inbox entries, and shows none of them. */
 export async function syncNotifications(context: DataContext): Promise<void> {
@@ -21,7 +15,7 @@ export async function syncNotifications(context: DataContext): Promise<void> {
   await sendUnsentReads(context);
 
   const installationId = await getInstallationId(context);
-  const isFirstSync = !(await hasSyncedNotifications(context));
+  const isFirstSync = !(await hasSynced(context, "notifications"));
   const changedCollapseIds = new Set<string>();
   await pullChangeFeed(context, {
     topic: "notifications",
@@ -38,8 +32,5 @@ export async function syncNotifications(context: DataContext): Promise<void> {
     },
   });
 
-  if (isFirstSync) {
-    await context.writeData(["notifications"], (transaction) => storedHasSynced.writeValue(transaction, ownerId, true));
-  }
   if (changedCollapseIds.size > 0) await updateTray(context, changedCollapseIds);
 }

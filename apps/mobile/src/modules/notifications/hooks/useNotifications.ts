@@ -1,12 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useLocalQuery } from "../../../runtime/useLocalQuery";
-import { useSyncStatus } from "../../../runtime/useRuntime";
 import type { Order } from "../../orders/data/orders";
 import { useOrder } from "../../orders/hooks/useOrders";
 import { countUnreadNotifications, type Notification, readNotifications } from "../data/notifications";
 import { type NotificationSettings, readNotificationSettings } from "../data/notificationSettings";
-import { hasSyncedNotifications } from "../data/syncNotifications";
 import { getOrderId } from "../lib/getOrderId";
 
 export function useNotifications(limit: number): UseQueryResult<Notification[]> {
@@ -16,17 +14,6 @@ export function useNotifications(limit: number): UseQueryResult<Notification[]> 
     readData: (context) => readNotifications(context, limit),
     keepPreviousData: true,
   });
-}
-
-/** Returns true until the first sync has completed or failed. Until then, an empty inbox proves nothing. */
-export function useIsInboxLoading(): boolean {
-  const { error } = useSyncStatus("notifications");
-  const query = useLocalQuery({
-    key: ["hasSyncedNotifications"],
-    topics: ["notifications"],
-    readData: hasSyncedNotifications,
-  });
-  return !query.data && !error;
 }
 
 /** Returns null for a notification that is not about a stored order. */

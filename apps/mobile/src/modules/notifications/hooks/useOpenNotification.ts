@@ -2,10 +2,10 @@ import { StackActions } from "@react-navigation/native";
 
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import type { PushData } from "../../../platform/push/PushService";
+import { logUnexpectedError } from "../../../runtime/logUnexpectedError";
 import { useDataContext } from "../../../runtime/useRuntime";
 import { isOrderUnknown, markNotificationOpened } from "../data/openedNotification";
 import { getOrderId } from "../lib/getOrderId";
-import { logUnexpectedError } from "../lib/logUnexpectedError";
 
 /** Returns a function that opens a notification's order, or else the inbox. It never waits for the network. */
 export function useOpenNotification(): (data: PushData | null) => void {

@@ -7,11 +7,11 @@ import PackageSearch from "lucide-react-native/icons/package-search";
 
 import { CardList } from "../../../components/CardList";
 import { ErrorState } from "../../../components/ErrorState";
+import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
 import { useOpenTab } from "../../../navigation/useAppNavigation";
 import { usePullToRefresh } from "../../../runtime/usePullToRefresh";
-import { useDataContext, useIsOnline, useSyncStatus } from "../../../runtime/useRuntime";
+import { useIsOnline } from "../../../runtime/useRuntime";
 import type { Order } from "../data/orders";
-import { useHasSyncedOrders } from "../hooks/useOrders";
 import { OrderRow } from "./OrderRow";
 
 interface OrderListProps {
@@ -26,12 +26,7 @@ interface OrderListProps {
 function EmptyOrderList({ isFiltered, onResetFilter }: Pick<OrderListProps, "isFiltered" | "onResetFilter">) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const { requestSync } = useDataContext();
-  const syncError = useSyncStatus("orders").error;
-  const isSynced = useHasSyncedOrders();
 
-  if (!isSynced)
-    return syncError ? <ErrorState error={syncError} onRetry={() => requestSync("orders")} /> : <ListSkeleton />;
   if (isFiltered) {
     return (
       <EmptyState icon={PackageSearch} title={t("orders.noMatchTitle")} message={t("orders.noMatchMessage")}>
@@ -80,7 +75,11 @@ export function OrderList({ ordersQuery, selectedOrderId, onSelect, onEndReached
           </YStack>
         )
       }
-      ListEmptyComponent={<EmptyOrderList {...filterProps} />}
+      ListEmptyComponent={
+        <FirstSyncBoundary topic="orders">
+          <EmptyOrderList {...filterProps} />
+        </FirstSyncBoundary>
+      }
     />
   );
 }

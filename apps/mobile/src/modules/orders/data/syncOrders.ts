@@ -1,16 +1,8 @@
 import { readBody } from "@luxkontor/api-client";
 
-import { defineStoredValue } from "../../../database/storedValue";
 import type { DataContext } from "../../../runtime/DataContext";
 import { pullChangeFeed } from "../../../runtime/pullChangeFeed";
 import { storeOrders } from "./orders";
-
-const storedIsSynced = defineStoredValue<true>("orders.isSynced");
-
-/** Returns false until a sync has reached the end of the history. Until then, an empty table proves nothing. */
-export async function hasSyncedOrders({ database, ownerId }: DataContext): Promise<boolean> {
-  return (await storedIsSynced.readValue(database, ownerId)) ?? false;
-}
 
 export async function syncOrders(context: DataContext): Promise<void> {
   const { api, ownerId, user } = context;
@@ -28,6 +20,4 @@ export async function syncOrders(context: DataContext): Promise<void> {
         ]),
     },
   });
-  if (await hasSyncedOrders(context)) return;
-  await context.writeData(["orders"], (transaction) => storedIsSynced.writeValue(transaction, ownerId, true));
 }

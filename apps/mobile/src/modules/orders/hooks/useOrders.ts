@@ -2,7 +2,6 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useLocalQuery } from "../../../runtime/useLocalQuery";
 import { type Order, type OrderFilter, readOrder, readOrders } from "../data/orders";
-import { hasSyncedOrders } from "../data/syncOrders";
 
 export function useOrders(filter: OrderFilter): UseQueryResult<Order[]> {
   return useLocalQuery({
@@ -11,10 +10,6 @@ export function useOrders(filter: OrderFilter): UseQueryResult<Order[]> {
     readData: (context) => readOrders(context, filter),
     keepPreviousData: true,
   });
-}
-
-export function useHasSyncedOrders(): boolean {
-  return useLocalQuery({ key: ["hasSyncedOrders"], topics: ["orders"], readData: hasSyncedOrders }).data ?? false;
 }
 
 export function useOrder(orderId: string): UseQueryResult<Order | null> {

@@ -4,10 +4,10 @@ import SearchX from "lucide-react-native/icons/search-x";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
 
+import { QueryFallback } from "../../../components/QueryFallback";
 import { useProject } from "../hooks/useProjects";
 import type { Project } from "../lib/project";
 import { type EditorPlacement, ProjectEditor } from "./editor/ProjectEditor";
-import { QueryFallback } from "./QueryFallback";
 import { ConflictSheet } from "./sheets/ConflictSheet";
 
 /** A project that the user deleted while another device changed it. It cannot be edited until the user decides. */

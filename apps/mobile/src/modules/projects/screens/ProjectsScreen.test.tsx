@@ -69,6 +69,16 @@ describe("the list", () => {
     await waitFor(() => expect(screen.queryByText("Hall")).toBeNull());
   });
 
+  test("that could not be synced shows the error and still offers a new project", async () => {
+    const device = await createTestDevice(server, { user, isSynced: false });
+    device.services.network.setMode("offline");
+
+    await renderApp({ device, path: "projects" });
+
+    expect(await screen.findByText(/^No connection/)).toBeVisible();
+    expect(screen.getByRole("button", { name: "New project" })).toBeEnabled();
+  });
+
   test("is beside the latest project on a tablet", async () => {
     await renderApp({ user, path: "projects", width: 1024 });
 

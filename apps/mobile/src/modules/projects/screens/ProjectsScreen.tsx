@@ -4,10 +4,12 @@ import PencilRuler from "lucide-react-native/icons/pencil-ruler";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 
+import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
+import { QueryFallback } from "../../../components/QueryFallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { useIsFirstSyncPending } from "../../../runtime/useIsFirstSyncPending";
 import { ProjectList } from "../components/ProjectList";
 import { ProjectPane } from "../components/ProjectPane";
-import { QueryFallback } from "../components/QueryFallback";
 import { NewProjectSheet } from "../components/sheets/NewProjectSheet";
 import { useProjects } from "../hooks/useProjects";
 
@@ -16,6 +18,7 @@ export function ProjectsScreen() {
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
   const projectsQuery = useProjects();
+  const isFirstSyncPending = useIsFirstSyncPending("projects");
   const [isCreating, setIsCreating] = useState(false);
   const [openedProjectId, setOpenedProjectId] = useState<string>();
   const projects = projectsQuery.data ?? [];
@@ -38,9 +41,11 @@ export function ProjectsScreen() {
   );
   const emptyState = (
     <ScrollContent>
-      <EmptyState icon={PencilRuler} title={t("projects.emptyTitle")} message={t("projects.emptyMessage")}>
-        {createButton}
-      </EmptyState>
+      <FirstSyncBoundary topic="projects">
+        <EmptyState icon={PencilRuler} title={t("projects.emptyTitle")} message={t("projects.emptyMessage")}>
+          {createButton}
+        </EmptyState>
+      </FirstSyncBoundary>
     </ScrollContent>
   );
   return (
@@ -67,7 +72,7 @@ export function ProjectsScreen() {
           }
         />
       ) : (
-        <Screen title={t("common.projectsTab")}>
+        <Screen title={t("common.projectsTab")} footer={isFirstSyncPending && createButton}>
           {projectsQuery.data ? emptyState : <QueryFallback query={projectsQuery} />}
         </Screen>
       )}

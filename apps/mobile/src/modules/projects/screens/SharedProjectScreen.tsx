@@ -2,8 +2,8 @@ import { useTranslation } from "@luxkontor/i18n";
 import { Button, EmptyState } from "@luxkontor/ui";
 import Unlink from "lucide-react-native/icons/unlink";
 
+import { QueryFallback } from "../../../components/QueryFallback";
 import type { ScreenProps } from "../../../navigation/routes";
-import { QueryFallback } from "../components/QueryFallback";
 import { SharedProjectDetail } from "../components/SharedProjectDetail";
 import { useSharedProject } from "../hooks/useSharedProject";
 

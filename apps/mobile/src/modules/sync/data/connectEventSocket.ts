@@ -5,9 +5,9 @@ import ReconnectingWebSocket from "partysocket/ws";
 
 import type { Unsubscribe } from "../../../platform/Unsubscribe";
 import type { DataContext, SyncName } from "../../../runtime/DataContext";
+import { logUnexpectedError } from "../../../runtime/logUnexpectedError";
 import { readTokens } from "../../auth/data/tokens";
 import { receiveLiveNotification } from "../../notifications/data/dueNotifications";
-import { logUnexpectedError } from "../../notifications/lib/logUnexpectedError";
 import { requestOwnerSyncs } from "./syncTasks";
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;

@@ -1,8 +1,8 @@
-import { isApiError, isNetworkError } from "@luxkontor/api-client";
+import { isNetworkError } from "@luxkontor/api-client";
 
 import { type AppRuntime, getCurrentContext, type SyncStatus } from "../../../runtime/AppRuntime";
 import type { DataContext, SyncName, SyncScheduler } from "../../../runtime/DataContext";
-import { isStorageFullError } from "../../../runtime/errorMessages";
+import { logUnexpectedError } from "../../../runtime/logUnexpectedError";
 
 export type SyncTask = (context: DataContext, store: AppRuntime["store"]) => Promise<void>;
 
@@ -42,11 +42,8 @@ export function createSyncScheduler(store: AppRuntime["store"], tasks: Record<Sy
   }
 
   function requestSync(name: SyncName): void {
-    runSync(name).catch((error: unknown) => {
-      // The status holds the error for screens and for the retry. Only an unexpected one is logged too.
-      const isExpected = isNetworkError(error) || isApiError(error) || isStorageFullError(error);
-      if (!isExpected) console.warn(`sync "${name}" failed`, error);
-    });
+    // The status holds the error for screens and for the retry.
+    runSync(name).catch(logUnexpectedError);
   }
 
   return { runSync, requestSync };

@@ -12,11 +12,11 @@ import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
 
 import { CardList } from "../../../../components/CardList";
+import { QueryFallback } from "../../../../components/QueryFallback";
 import type { VariantsById } from "../../data/lineVariants";
 import { useProjectHistory } from "../../hooks/useProjectHistory";
 import { describeChange, describeChangedItem } from "../../lib/changeTexts";
 import type { HistoryEntry } from "../../lib/historyEntries";
-import { QueryFallback } from "../QueryFallback";
 
 const PAGE_SIZE = 200;
 
