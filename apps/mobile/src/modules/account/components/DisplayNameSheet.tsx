@@ -1,4 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useTranslation } from "@luxkontor/i18n";
 import { useForm } from "react-hook-form";
 import * as v from "valibot";
@@ -14,7 +14,7 @@ const formSchema = v.object({ displayName: v.pipe(v.string(), v.trim(), v.nonEmp
 
 export function DisplayNameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const form = useForm({ resolver: valibotResolver(formSchema), defaultValues: { displayName } });
+  const form = useForm({ resolver: standardSchemaResolver(formSchema), defaultValues: { displayName } });
   const saveName = useDataMutation(updateDisplayName, { onSuccess: onClose, onError: undefined });
   const submitForm = (): void => void form.handleSubmit((values) => saveName.mutate(values.displayName))();
 

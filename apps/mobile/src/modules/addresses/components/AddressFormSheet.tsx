@@ -1,4 +1,4 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useTranslation } from "@luxkontor/i18n";
 import { useForm } from "react-hook-form";
 
@@ -21,7 +21,7 @@ interface AddressFormSheetProps {
 export function AddressFormSheet({ address, onSaved, onClose }: AddressFormSheetProps) {
   const { t } = useTranslation();
   const form = useForm<AddressFields>({
-    resolver: valibotResolver(addressSchema),
+    resolver: standardSchemaResolver(addressSchema),
     defaultValues: address ?? EMPTY_FIELDS,
   });
   const saveAddress = useDataMutation(
