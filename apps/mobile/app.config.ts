@@ -10,10 +10,11 @@ const AMBER = "#FFB224";
 /** The server's product and shared project pages, which open in the app when it is installed. */
 const APP_LINK_PATHS = ["/p/", "/s/"];
 
-const buildNumber = process.env.BUILD_NUMBER ?? "1";
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const env: Record<string, string | undefined> = process.env;
+const buildNumber = env.BUILD_NUMBER ?? "1";
+const apiUrl = env.EXPO_PUBLIC_API_URL;
 const httpsHosts = apiUrl?.startsWith("https://") ? [new URL(apiUrl).hostname] : [];
-if (process.env.NODE_ENV === "production" && httpsHosts.length === 0 && apiUrl) {
+if (env.NODE_ENV === "production" && httpsHosts.length === 0 && apiUrl) {
   throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a production build, got "${apiUrl}"`);
 }
 
@@ -45,7 +46,7 @@ const config: ExpoConfig = {
     versionCode: Number(buildNumber),
     allowBackup: false,
     // Required only for a device push token.
-    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    googleServicesFile: env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
