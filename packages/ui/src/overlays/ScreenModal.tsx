@@ -1,5 +1,5 @@
 import { createContext, use, useLayoutEffect } from "react";
-import { Keyboard, Modal, type ModalProps } from "react-native";
+import { Keyboard, Modal, type ModalProps, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 /** false while another screen covers the enclosing one. */
@@ -30,7 +30,9 @@ export function ScreenModal({ label, onClose, children, ...props }: ScreenModalP
       onRequestClose={onClose}
       {...props}
     >
-      <SafeAreaProvider onAccessibilityEscape={onClose}>{children}</SafeAreaProvider>
+      <View collapsable={false} onAccessibilityEscape={onClose} style={{ flex: 1 }}>
+        <SafeAreaProvider>{children}</SafeAreaProvider>
+      </View>
     </Modal>
   );
 }
