@@ -103,6 +103,7 @@ test("the project editor", async ({ app, page, server }) => {
   await app.pressControl(t("quote.export"));
   await captureText(app, t("quote.prices_list"), "project-export");
   await (await app.openPopup(t("quote.createFile", { format: "PDF" }))).close();
+  await app.pressControl(t("common.close"));
 
   await app.pressControl(t("common.share"));
   await app.pressControl(new RegExp(t("projects.shareLink")));

@@ -39,12 +39,9 @@ export function ExportSheet({ project, onClose }: { project: Project; onClose: (
   const defaultsQuery = useQuoteDefaults();
   const [choices, setChoices] = useState<Partial<QuoteOptions>>({});
   const defaultsChange = useDataMutation(saveQuoteDefaults);
-  const exporting = useDataMutation(exportQuote, {
-    onSuccess() {
-      trackEvent("quote_exported");
-      onClose();
-    },
-  });
+  // The sheet stays open. iOS can report a result while its share sheet is shown, and a modal that is unmounted below
+  // the share sheet remains on screen and blocks every touch.
+  const exporting = useDataMutation(exportQuote, { onSuccess: () => trackEvent("quote_exported") });
   const defaults = defaultsQuery.data ?? { prices: "project", sender: "" };
   const options: QuoteOptions = { format: "pdf", language, ...defaults, ...choices };
   const chooseOptions = (newChoices: Partial<QuoteOptions>): void => setChoices({ ...choices, ...newChoices });
