@@ -47,6 +47,7 @@ describe("the list", () => {
 
   test("refuses a name in use and keeps the typed text", async () => {
     await renderApp({ user, path: "projects" });
+    await screen.findByText("Hall");
 
     await pressControl("New project");
     await enterText("Project name", " HALL");
