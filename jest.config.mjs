@@ -28,6 +28,8 @@ export default {
   globalTeardown: "<rootDir>/apps/mobile/tests/support/globalTeardown.ts",
   testTimeout: 90_000,
   workerIdleMemoryLimit: "1500MB",
+  // A closed ReconnectingWebSocket keeps its reconnection timer, which runs for up to 10 seconds.
+  workerGracefulExitTimeout: 15_000,
   projects: [
     // A .test.ts file renders nothing and does not depend on the platform.
     {
