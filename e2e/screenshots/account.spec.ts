@@ -40,6 +40,7 @@ test("a customer's account", async ({ app, context, page }) => {
   await app.pressControl(t("common.cancel"));
 
   await app.pressControl(t("account.signOut"));
+  await expect(app.getText(t("account.signOutMessage"))).toBeVisible();
   await captureScreen(page, "sign-out");
   await app.pressControl(t("common.cancel"));
   await captureScreen(page, "account-legal");

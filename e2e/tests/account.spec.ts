@@ -37,7 +37,7 @@ test("a prospect registers, becomes a customer and deletes the account", async (
 
   await test.step("see the list price while pending", async () => {
     await app.pressControl("Account");
-    await expect(app.getText("We are checking your details")).toBeVisible();
+    await expect(app.getText("We are reviewing your account")).toBeVisible();
     await app.openPath("p/DL-150-830-WH");
     await expect(app.getText("€100.00")).toBeVisible();
     await expect(app.getText("€80.00")).toBeHidden();

@@ -6,7 +6,10 @@ import type { DataContext } from "./DataContext";
 import { getErrorMessageKey } from "./errorMessages";
 import { useDataContext } from "./useRuntime";
 
-/** Runs a user's action for the current owner. A failure appears as a toast unless options.onError handles it. */
+/**
+ * Runs a user's action for the current owner. A failure appears as a toast unless options replaces onError.
+ * A caller that shows the result's error itself passes `onError: undefined`.
+ */
 export function useDataMutation<Result, Input = void>(
   runAction: (context: DataContext, input: Input) => Promise<Result>,
   options?: Omit<UseMutationOptions<Result, Error, Input>, "mutationFn">,

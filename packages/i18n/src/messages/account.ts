@@ -13,7 +13,7 @@ export const account = {
   guestTitle: { de: "Anmelden oder registrieren", en: "Sign in or register" },
   guestDescription: { de: "Sie nutzen Luxkontor als Gast.", en: "You are using Luxkontor as a guest." },
   guestPaneTitle: { de: "Ihr Kundenkonto", en: "Your customer account" },
-  pendingTitle: { de: "Wir prüfen Ihre Angaben", en: "We are checking your details" },
+  pendingTitle: { de: "Wir prüfen Ihr Konto", en: "We are reviewing your account" },
   pendingMessage: {
     de: "Nach der Freischaltung sehen Sie Ihre Preise und können bestellen.",
     en: "Once you are approved, you see your prices and can order.",
@@ -47,14 +47,14 @@ export const account = {
   privacy: { de: "Datenschutz", en: "Privacy" },
   exportData: { de: "Daten exportieren", en: "Export data" },
   exportDescription: {
-    de: "Alle Ihre Daten als JSON-Datei",
+    de: "All Ihre Daten als JSON-Datei",
     en: "All your data as a JSON file",
   },
   exportPending: { de: "Die Datei wird erstellt …", en: "Creating the file…" },
   deleteAccount: { de: "Konto löschen", en: "Delete account" },
   deleteTitle: { de: "Konto löschen?", en: "Delete account?" },
   deleteMessage: {
-    de: "Wir löschen Ihr Profil, Ihre Projekte samt Freigabelinks, Ihren Warenkorb, Ihre Mitteilungen und Ihre Nutzungsdaten. Bestellungen mit offener Online-Zahlung werden storniert. Das lässt sich nicht rückgängig machen.",
+    de: "Wir löschen Ihr Profil, Ihre Projekte samt geteilten Links, Ihren Warenkorb, Ihre Mitteilungen und Ihre Nutzungsdaten. Bestellungen mit offener Online-Zahlung werden storniert. Das lässt sich nicht rückgängig machen.",
     en: "We delete your profile, your projects and their share links, your cart, your notifications and your usage data. Orders that await online payment are cancelled. This cannot be undone.",
   },
   retainedData: {
@@ -76,16 +76,16 @@ export const account = {
   signOutAnyway: { de: "Trotzdem abmelden", en: "Sign out anyway" },
   unsyncedTitle: {
     de: {
-      one: "{{count}} Änderung ist noch nicht übertragen",
-      other: "{{count}} Änderungen sind noch nicht übertragen",
+      one: "{{count}} Änderung ist noch nicht synchronisiert",
+      other: "{{count}} Änderungen sind noch nicht synchronisiert",
     },
     en: { one: "{{count}} change has not been synced", other: "{{count}} changes have not been synced" },
   },
   unsyncedMessage: {
-    de: "Was noch nicht übertragen ist, geht beim Abmelden verloren. Gehen Sie zuerst online.",
-    en: "Whatever has not been synced is lost when you sign out. Go online first.",
+    de: "Was nicht synchronisiert ist, geht beim Abmelden verloren. Gehen Sie zuerst online und lösen Sie etwaige Konflikte.",
+    en: "Whatever has not been synced is lost when you sign out. Go online and resolve any conflicts first.",
   },
-  unresolvedCheckoutTitle: { de: "Eine Bestellung ist noch unbestätigt", en: "An order is still unconfirmed" },
+  unresolvedCheckoutTitle: { de: "Zu einer Bestellung fehlt die Rückmeldung", en: "An order has had no response yet" },
   unresolvedCheckoutMessage: {
     de: "Sie kann trotzdem eingegangen sein. Prüfen Sie Ihre Bestellungen, bevor Sie erneut bestellen.",
     en: "We may have received it all the same. Check your orders before you order again.",

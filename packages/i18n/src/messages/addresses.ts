@@ -17,7 +17,7 @@ export const addresses = {
   },
   emptyTitle: { de: "Noch keine Lieferadresse", en: "No shipping address yet" },
   emptyMessage: {
-    de: "Legen Sie Ihr Lager oder eine Baustelle an, um dorthin zu bestellen.",
+    de: "Legen Sie Ihr Lager oder eine Baustelle an, damit wir dorthin liefern können.",
     en: "Add your warehouse or a site to have orders delivered there.",
   },
   offlineHint: { de: "Adressen lassen sich nur online ändern.", en: "Addresses can only be changed online." },

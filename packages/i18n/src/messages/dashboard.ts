@@ -16,7 +16,7 @@ export const dashboard = {
   scanHint: { de: "Preis und Bestand sofort sehen", en: "See price and stock at once" },
   searchTitle: { de: "Leuchte finden", en: "Find a luminaire" },
   searchHint: { de: "Nach Name, Nummer oder Leistung", en: "By name, number or wattage" },
-  quickOrderHint: { de: "Artikelliste tippen oder einfügen", en: "Type or paste a list of articles" },
+  quickOrderHint: { de: "Artikelliste eingeben oder einfügen", en: "Type or paste a list of articles" },
 
   allOrders: { de: "Alle Bestellungen", en: "All orders" },
   noOrdersTitle_guest: { de: "Zu Ihren Preisen bestellen", en: "Order at your prices" },
@@ -45,8 +45,8 @@ export const dashboard = {
   allProjects: { de: "Alle Projekte", en: "All projects" },
   noProjectsTitle: { de: "Raum für Raum planen", en: "Plan room by room" },
   noProjectsMessage: {
-    de: "Stellen Sie Leuchten zusammen und erhalten Sie Kosten und Angebot.",
-    en: "Put luminaires together and get the cost and a quote.",
+    de: "Sie wählen die Leuchten, die App berechnet die Kosten und erstellt das Angebot.",
+    en: "You choose the luminaires; the app works out the cost and creates the quote.",
   },
   startProject: { de: "Erstes Projekt anlegen", en: "Start your first project" },
 

@@ -9,7 +9,7 @@ export const notifications = {
   allowPermission: { de: "Mitteilungen erlauben", en: "Allow notifications" },
   permissionBenefit: {
     de: "Sie erfahren, wenn Ihre Bestellung bestätigt oder versendet wird.",
-    en: "You are told when your order is confirmed or shipped.",
+    en: "Find out when your order is confirmed or shipped.",
   },
   permissionGranted: { de: "Mitteilungen sind erlaubt", en: "Notifications are allowed" },
   permissionGrantedHint: {
@@ -18,7 +18,7 @@ export const notifications = {
   },
   permissionDenied: { de: "Mitteilungen sind blockiert", en: "Notifications are blocked" },
   permissionDeniedHint: {
-    de: "Sie können sie in den Systemeinstellungen erlauben.",
+    de: "Das lässt sich in den Systemeinstellungen ändern.",
     en: "You can allow them in the system settings.",
   },
   promptTitle: { de: "Keine Lieferung verpassen", en: "Never miss a delivery" },
@@ -32,7 +32,7 @@ export const notifications = {
   unread: { de: "Neu", en: "New" },
   unreadCount: { de: "{{count}} ungelesen", en: "{{count}} unread" },
   allRead: { de: "Sie haben alles gelesen.", en: "You have read everything." },
-  markAllRead: { de: "Alle gelesen", en: "Mark all read" },
+  markAllRead: { de: "Als gelesen markieren", en: "Mark all read" },
   emptyTitle: { de: "Noch keine Mitteilungen", en: "No notifications yet" },
   emptyMessage: {
     de: "Hier lesen Sie, was sich bei Ihren Bestellungen und Preisen tut.",
@@ -44,7 +44,7 @@ export const notifications = {
     en: "Sign in to receive notifications about your orders.",
   },
 
-  settingsTitle: { de: "Mitteilungen einstellen", en: "Notification settings" },
+  settingsTitle: { de: "Mitteilungen verwalten", en: "Notification settings" },
   settingsOffline: {
     de: "Sie sind offline. Zum Ändern und Testen brauchen Sie eine Verbindung.",
     en: "You are offline. You need a connection to change or test these settings.",

@@ -95,9 +95,9 @@ export const projects = {
   updatePrices: { de: "Preise aktualisieren", en: "Update prices" },
   moveToCart: { de: "Alles in den Warenkorb", en: "Move all to cart" },
   openCart: { de: "Zum Warenkorb", en: "Go to cart" },
-  leftOutUnavailable: { de: "Ausgelassen: nicht mehr lieferbar", en: "Left out: discontinued" },
+  leftOutUnavailable: { de: "Nicht übernommen: nicht mehr lieferbar", en: "Left out: discontinued" },
   leftOutOverLimit: {
-    de: "Ausgelassen: Der Warenkorb fasst höchstens {{limit}} Positionen",
+    de: "Nicht übernommen: Der Warenkorb fasst höchstens {{limit}} Positionen",
     en: "Left out: the cart holds at most {{limit}} items",
   },
 
@@ -154,7 +154,11 @@ export const projects = {
     de: { one: "1 weiterer Unterschied", other: "{{count}} weitere Unterschiede" },
     en: { one: "1 more difference", other: "{{count}} more differences" },
   },
-  keepBoth: { de: "Beide behalten, diese als Kopie", en: "Keep both, this one as a copy" },
+  keepBoth: { de: "Beide Versionen behalten", en: "Keep both versions" },
+  keptBoth: {
+    de: "Die Version dieses Geräts liegt jetzt als Kopie in Ihren Projekten.",
+    en: "This device's version is now a copy in your projects.",
+  },
   keepLocal: { de: "Diese Version behalten", en: "Keep this version" },
   keepServer: { de: "Andere Version behalten", en: "Keep the other version" },
   keepProject: { de: "Projekt behalten", en: "Keep project" },

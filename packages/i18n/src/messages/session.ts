@@ -17,7 +17,7 @@ export const session = {
   },
   reason_order: { de: "Danach sehen Sie Ihre Bestellung.", en: "You will then see your order." },
   reason_sharedProject: {
-    de: "Gehören Sie zur selben Firma, sehen Sie danach auch die Preise.",
+    de: "Wenn Sie zur selben Firma gehören, sehen Sie danach auch die Preise.",
     en: "If you belong to the same company, you will then see the prices too.",
   },
   register: { de: "Konto erstellen", en: "Create account" },

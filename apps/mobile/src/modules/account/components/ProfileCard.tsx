@@ -33,8 +33,12 @@ export function ProfileCard({ user, onSignIn }: { user: User | null; onSignIn: (
           )}
         </YStack>
         <YStack flex={1} gap={2}>
-          <Text variant="heading">{user?.displayName ?? t("account.guestTitle")}</Text>
-          <Text variant="caption">{user?.email ?? t("account.guestDescription")}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.4}>
+            {user?.displayName ?? t("account.guestTitle")}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            {user?.email ?? t("account.guestDescription")}
+          </Text>
         </YStack>
         {!user && <Icon icon={ChevronRight} size={20} />}
       </XStack>

@@ -13,6 +13,7 @@ import {
 } from "@luxkontor/ui";
 import Pencil from "lucide-react-native/icons/pencil";
 import { type PropsWithChildren, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import type { User } from "../../../runtime/DataContext";
 import { useDataMutation } from "../../../runtime/useDataMutation";
@@ -20,10 +21,14 @@ import { useCurrentUser } from "../../auth/hooks/useCurrentUser";
 import { SignInPane } from "../../session/components/SignInPane";
 import { DisplayNameSheet } from "./DisplayNameSheet";
 
+/** At font scale 1. With less room, the children of a FieldRow move below its value. */
+const MIN_FIELD_WIDTH = 110;
+
 function FieldRow({ label, value, children }: PropsWithChildren<{ label: string; value: string }>) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <XStack gap={12} minHeight={64} paddingHorizontal={14} paddingVertical={8}>
-      <YStack flex={1}>
+    <XStack flexWrap="wrap" columnGap={12} minHeight={64} paddingHorizontal={14} paddingVertical={8}>
+      <YStack flexGrow={1} flexShrink={1} flexBasis={MIN_FIELD_WIDTH * fontScale}>
         <Text variant="caption">{label}</Text>
         <Text variant="strong">{value}</Text>
       </YStack>

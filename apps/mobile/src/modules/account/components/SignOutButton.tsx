@@ -12,12 +12,18 @@ export function SignOutButton() {
   const { t } = useTranslation();
   const runtime = useRuntime();
   // The sheet opens with the result, so that it cannot be confirmed before its warnings are shown.
-  const { data: risks, mutate: openSheet, reset: closeSheet } = useDataMutation(readSignOutRisks);
+  const { data: risks, isPending, mutate: openSheet, reset: closeSheet } = useDataMutation(readSignOutRisks);
   const signOutMutation = useDataMutation(() => signOut(runtime));
 
   return (
     <>
-      <Button variant="secondary" icon={LogOut} label={t("account.signOut")} onPress={openSheet} />
+      <Button
+        variant="secondary"
+        icon={LogOut}
+        label={t("account.signOut")}
+        isLoading={isPending}
+        onPress={openSheet}
+      />
       {risks && (
         <ConfirmSheet
           title={t("account.signOutTitle")}

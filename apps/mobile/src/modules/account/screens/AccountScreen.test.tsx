@@ -34,12 +34,12 @@ test("a guest reaches the legal pages and has no account actions", async () => {
 test("an approval reaches the open app", async () => {
   const pendingUser = await server.createUser("pending");
   await renderApp({ user: pendingUser, path: "account" });
-  await screen.findByText("We are checking your details");
+  await screen.findByText("We are reviewing your account");
 
   await server.requestJson(`/dev/users/${pendingUser.id}/approve`, {});
 
   expect(await screen.findByText("Muster Elektro GmbH")).toBeVisible();
-  expect(screen.queryByText("We are checking your details")).toBeNull();
+  expect(screen.queryByText("We are reviewing your account")).toBeNull();
 });
 
 test("a withdrawn approval replaces the customer price with the list price", async () => {

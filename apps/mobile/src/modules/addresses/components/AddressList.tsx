@@ -36,7 +36,7 @@ export function AddressList({ isEditable, onEdit, onDelete }: AddressListProps) 
           <ListRow
             key={address.id}
             title={address.label}
-            description={formatAddress(address)}
+            description={formatAddress(address, "\n")}
             trailing={
               <XStack marginRight={-10}>
                 <IconButton

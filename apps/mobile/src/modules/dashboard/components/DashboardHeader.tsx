@@ -6,8 +6,8 @@ import { useSyncExternalStore } from "react";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useIsOnline, useServices } from "../../../runtime/useRuntime";
 import { useCurrentUser } from "../../auth/hooks/useCurrentUser";
+import { type AccountStatus, getAccountStatus } from "../../auth/lib/getAccountStatus";
 import { NotificationBell } from "../../notifications/components/NotificationBell";
-import { type AccountStatus, getAccountStatus } from "../lib/getAccountStatus";
 import { getGreetingKey } from "../lib/getGreetingKey";
 
 const STATUS_TONES: Record<AccountStatus, Tone> = {

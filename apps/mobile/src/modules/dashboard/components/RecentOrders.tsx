@@ -8,10 +8,10 @@ import Tag from "lucide-react-native/icons/tag";
 import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
 import { useAppNavigation, useOpenTab } from "../../../navigation/useAppNavigation";
 import { useCurrentUser } from "../../auth/hooks/useCurrentUser";
+import { getAccountStatus } from "../../auth/lib/getAccountStatus";
 import { OrderRow } from "../../orders/components/OrderRow";
 import { useOrders } from "../../orders/hooks/useOrders";
 import { useSignIn } from "../../session/hooks/useSignIn";
-import { getAccountStatus } from "../lib/getAccountStatus";
 import { RECENT_ITEM_COUNT, RecentSection } from "./RecentSection";
 
 const HINT_APPEARANCE = {

@@ -35,7 +35,13 @@ export function MoveToCartButton({ moveItems, style }: MoveToCartButtonProps) {
   });
   return (
     <>
-      <Button label={t("projects.moveToCart")} disabled={move.isPending} onPress={() => move.mutate()} style={style} />
+      <Button
+        isCompact
+        label={t("projects.moveToCart")}
+        disabled={move.isPending}
+        onPress={() => move.mutate()}
+        style={style}
+      />
       {partialAddition && <CartResultSheet addition={partialAddition} onClose={() => setPartialAddition(undefined)} />}
     </>
   );

@@ -11,7 +11,7 @@ import { type EditorPlacement, ProjectEditor } from "./editor/ProjectEditor";
 import { ConflictSheet } from "./sheets/ConflictSheet";
 
 /** A project that the user deleted while another device changed it. It cannot be edited until the user decides. */
-function DeletionConflict({ project }: { project: Project }) {
+function DeletionConflict({ project, onDeleted }: { project: Project; onDeleted: () => void }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -21,7 +21,7 @@ function DeletionConflict({ project }: { project: Project }) {
           <Button label={t("projects.resolveConflict")} onPress={() => setIsSheetOpen(true)} />
         </EmptyState>
       </ScrollContent>
-      {isSheetOpen && <ConflictSheet project={project} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <ConflictSheet project={project} onDeleted={onDeleted} onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );
 }
@@ -32,7 +32,13 @@ export function ProjectPane({ projectId, ...placement }: EditorPlacement & { pro
   const projectQuery = useProject(projectId);
   const project = projectQuery.data;
 
-  if (project === undefined) return <QueryFallback query={projectQuery} />;
+  if (project === undefined) {
+    return (
+      <Screen>
+        <QueryFallback query={projectQuery} />
+      </Screen>
+    );
+  }
   if (project === null) {
     return (
       <EmptyState icon={SearchX} title={t("projects.notFoundTitle")} message={t("projects.notFoundMessage")}>
@@ -41,7 +47,7 @@ export function ProjectPane({ projectId, ...placement }: EditorPlacement & { pro
     );
   }
   return project.isDeleted ? (
-    <DeletionConflict project={project} />
+    <DeletionConflict project={project} onDeleted={placement.onLeave} />
   ) : (
     <ProjectEditor project={project} {...placement} />
   );

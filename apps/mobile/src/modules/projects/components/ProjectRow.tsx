@@ -1,9 +1,13 @@
 import { useTranslation } from "@luxkontor/i18n";
 import { Text, Touchable, XStack, YStack } from "@luxkontor/ui";
+import { useWindowDimensions } from "react-native";
 
 import type { ProjectSummary } from "../data/projectRows";
 import { ProjectStatusBadge } from "./ProjectStatusBadge";
 import { SyncStateLabel } from "./SyncStateLabel";
+
+/** At font scale 1. With less room, the amount moves below the name. */
+const MIN_NAME_WIDTH = 120;
 
 interface ProjectRowProps {
   project: ProjectSummary;
@@ -15,6 +19,7 @@ interface ProjectRowProps {
 
 export function ProjectRow({ project, onPress, isSelected, showsDetails = false }: ProjectRowProps) {
   const { t, formatDay, formatMoney } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const hasSyncProblem = project.syncState === "conflict" || project.syncState === "rejected";
   return (
     <Touchable onPress={onPress}>
@@ -25,7 +30,7 @@ export function ProjectRow({ project, onPress, isSelected, showsDetails = false 
         backgroundColor={isSelected ? "accent-surface" : "surface"}
       >
         <XStack flexWrap="wrap" alignItems={showsDetails ? "flex-start" : "center"} columnGap={12}>
-          <YStack flex={1} minWidth={120}>
+          <YStack flexGrow={1} flexShrink={1} flexBasis={MIN_NAME_WIDTH * fontScale}>
             <Text variant="strong" numberOfLines={2}>
               {project.name}
             </Text>

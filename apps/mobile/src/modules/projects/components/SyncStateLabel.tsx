@@ -24,7 +24,7 @@ export function SyncStateLabel({ syncState }: { syncState: SyncState }) {
   return (
     <XStack gap={5} flexShrink={1}>
       <Icon icon={icon} color={color} size={16} />
-      <Text variant="caption" color={color} flexShrink={1}>
+      <Text variant="caption" color={color} flexShrink={1} maxFontSizeMultiplier={1.4}>
         {t(`projects.syncState_${state}`)}
       </Text>
     </XStack>

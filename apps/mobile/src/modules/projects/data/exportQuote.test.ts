@@ -2,8 +2,9 @@ import { createTestDevice } from "../../../../../../dev/testing/createTestDevice
 import { createProduct, storeCatalog } from "../../../../tests/support/catalogFactory";
 import { addArticle, createOfficeProject, readHistoryTexts } from "../../../../tests/support/projects";
 import { server } from "../../../../tests/support/server";
-import { exportQuote, readQuoteDefaults } from "./exportQuote";
+import { exportQuote } from "./exportQuote";
 import { createProject, setProjectDetail, setProjectStatus } from "./projectEdits";
+import { readQuoteDefaults } from "./quoteDefaults";
 import { readProjectView } from "./readProjectView";
 
 let context;

@@ -1,6 +1,5 @@
 import { getTranslator, type Language } from "@luxkontor/i18n";
 
-import { defineStoredValue } from "../../../database/storedValue";
 import type { FileLocation } from "../../../platform/files/FileService";
 import type { DataContext } from "../../../runtime/DataContext";
 import { getBusinessDate } from "../../pricing/lib/businessDate";
@@ -11,33 +10,12 @@ import { getQuoteFileName, type Quote, type QuoteFormat } from "../lib/quote/quo
 import { groupByRoom } from "../lib/roomGroups";
 import { readLineVariants, requireVariant } from "./lineVariants";
 import { requireProject } from "./projectRows";
+import { type QuoteDefaults, saveQuoteDefaults } from "./quoteDefaults";
 import { editProject } from "./saveProjectEdit";
 
-export interface QuoteOptions {
+export interface QuoteOptions extends QuoteDefaults {
   format: QuoteFormat;
   language: Language;
-  /** list shows today's list prices, and so no discount. */
-  prices: "project" | "list";
-  /** The letterhead. Its first line is the company. */
-  sender: string;
-}
-
-/** The options that the next export starts with. */
-export type QuoteDefaults = Pick<QuoteOptions, "prices" | "sender">;
-
-const storedDefaults = defineStoredValue<QuoteDefaults & { companyId: string | null }>("projects.quoteDefaults");
-
-export async function readQuoteDefaults({ database, ownerId, user }: DataContext): Promise<QuoteDefaults> {
-  const defaults = await storedDefaults.readValue(database, ownerId);
-  const sender = defaults?.companyId === (user?.companyId ?? null) ? defaults.sender : user?.company?.name;
-  return { prices: defaults?.prices ?? "project", sender: sender ?? "" };
-}
-
-export function saveQuoteDefaults(context: DataContext, { prices, sender }: QuoteDefaults): Promise<void> {
-  const defaults = { prices, sender, companyId: context.user?.companyId ?? null };
-  return context.writeData(["projects"], (transaction) =>
-    storedDefaults.writeValue(transaction, context.ownerId, defaults),
-  );
 }
 
 async function readQuote(context: DataContext, projectId: string, options: QuoteOptions): Promise<Quote> {

@@ -49,7 +49,8 @@ export function describeChangedItem(change: ProjectChange, variants: VariantsByI
   const variant = variants.get(change.variantId);
   const name = variant ? getLocalizedName(variant, translator.language) : translator.t("projects.unknownArticle");
   const articleNo = change.kind !== "variant" && variant?.articleNo;
-  return [name, articleNo, change.kind !== "room" && change.room].filter(Boolean).join(" · ");
+  const details = [articleNo, change.kind !== "room" && change.room].filter(Boolean).join(" · ");
+  return details === "" ? name : `${name}\n${details}`;
 }
 
 /** Returns, for example, "Quantity 3 → 5". */

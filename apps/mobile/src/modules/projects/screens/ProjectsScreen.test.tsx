@@ -9,9 +9,10 @@ import {
   saveServerProject,
   shareServerProject,
 } from "../../../../../../dev/testing/serverProjects";
-import { createOfficeProject } from "../../../../tests/support/projects";
+import { createOfficeProject, disableAutomaticSync } from "../../../../tests/support/projects";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
+import { deleteProject } from "../data/projectEdits";
 
 const [DOWNLIGHT_ITEM] = OFFICE_ITEMS;
 
@@ -99,6 +100,26 @@ describe("the editor", () => {
     expect(await screen.findByText("Site address – → Quay 1")).toBeVisible();
   });
 
+  test("shows a blank name as an error only beside its field", async () => {
+    await openProject();
+    await pressControl("Details", "tab");
+
+    await enterText("Project name", "");
+
+    expect(await screen.findAllByText("Please enter a name.")).toHaveLength(1);
+  });
+
+  test("reports a save that fails after the user has left the tab", async () => {
+    await createServerProject(user, { name: "Hall" });
+    await openProject();
+    await pressControl("Details", "tab");
+
+    await enterText("Project name", "Hall");
+    await pressControl("History", "tab");
+
+    expect(await screen.findByText("You already have a project with this name.")).toBeOnTheScreen();
+  });
+
   test("changes the variant of an item", async () => {
     await openProject();
 
@@ -149,7 +170,7 @@ describe("the editor", () => {
 
     await pressControl("Move all to cart");
 
-    expect(await screen.findByText("3 × Downlight Arlo 140 (DL-140-830-WH)")).toBeOnTheScreen();
+    expect(await screen.findByText("3 × Downlight Arlo 140\nDL-140-830-WH")).toBeOnTheScreen();
     expect(screen.getByText("1 item moved to the cart")).toBeOnTheScreen();
   });
 
@@ -186,6 +207,20 @@ describe("the editor", () => {
 
     await screen.findByText("Synced");
     expect(await fetchServerProjects(user)).toMatchObject([{ items: [{ quantity: 5 }] }]);
+  });
+
+  test("returns to the list when a conflict is resolved by deleting", async () => {
+    const project = await createServerProject(user);
+    const device = await createTestDevice(server, { user });
+    await deleteProject(disableAutomaticSync(device.context), project.id);
+    await saveServerProject(user, { ...project, clientName: "Hansen SE" });
+    await renderApp({ device, path: "projects" });
+    await pressControl(/Office 2F/);
+    await pressControl("Resolve conflict");
+
+    await pressControl("Delete project");
+
+    expect(await screen.findByText("No projects yet")).toBeVisible();
   });
 });
 

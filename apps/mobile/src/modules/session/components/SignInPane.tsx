@@ -35,10 +35,12 @@ export function SignInPane({ title, message }: { title: string; message: string 
     >
       <ScrollContent contentContainerStyle={{ maxWidth: MAX_WIDTH }} tabIndex={0}>
         <BrandHero flexGrow={1} maxHeight={420} borderRadius="card">
-          <Heading variant="subtitle" textAlign="center">
+          <Heading variant="subtitle" textAlign="center" maxFontSizeMultiplier={1.3}>
             {title}
           </Heading>
-          <Text textAlign="center">{message}</Text>
+          <Text textAlign="center" maxFontSizeMultiplier={1.4}>
+            {message}
+          </Text>
         </BrandHero>
         <ListCard>
           {BENEFITS.map(({ name, icon }) => (

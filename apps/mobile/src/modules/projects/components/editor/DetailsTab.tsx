@@ -1,5 +1,5 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { ScrollContent, Text, TextField, type TextFieldProps } from "@luxkontor/ui";
+import { ScrollContent, Text, TextField, type TextFieldProps, useShowToast } from "@luxkontor/ui";
 import { useCallback, useEffect, useState } from "react";
 
 import { getErrorMessageKey } from "../../../../runtime/errorMessages";
@@ -19,8 +19,14 @@ function DetailField({ project, field, ...props }: DetailFieldProps) {
   const projectId = project.id;
   const storedText = project.content[field];
   const [text, setText] = useState(storedText);
-  // A failure also appears as a toast, because the last save can happen after the user has left.
-  const { mutate, error } = useDataMutation(setProjectDetail);
+  const showToast = useShowToast();
+  const { mutate, error } = useDataMutation(setProjectDetail, {
+    onError(error) {
+      // The last save can fail after the user has left. A blank name holds no text that would be lost.
+      const messageKey = getErrorMessageKey(error);
+      if (messageKey !== "errors.project_name_required") showToast({ message: t(messageKey) });
+    },
+  });
   const { scheduleSave, flushSave, isSaveScheduled } = useDebouncedSave(
     useCallback((text) => mutate({ projectId, field, text }), [mutate, projectId, field]),
   );

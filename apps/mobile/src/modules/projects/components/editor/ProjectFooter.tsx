@@ -8,10 +8,10 @@ export function ProjectFooter({ projectId, onExport }: { projectId: string; onEx
   const { t } = useTranslation();
   return (
     <XStack flexWrap="wrap" alignItems="stretch" gap={8}>
-      <Button variant="secondary" label={t("quote.title")} onPress={onExport} style={{ flexGrow: 1 }} />
+      <Button isCompact variant="secondary" label={t("quote.title")} onPress={onExport} style={{ flexGrow: 1 }} />
       <MoveToCartButton
         moveItems={(context) => moveProjectToCart(context, projectId)}
-        style={{ flexGrow: 4, flexBasis: 160 }}
+        style={{ flexGrow: 4, flexBasis: 190 }}
       />
     </XStack>
   );

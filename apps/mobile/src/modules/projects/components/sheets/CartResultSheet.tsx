@@ -15,7 +15,7 @@ function LineGroup({ title, lines }: { title: string; lines: ProjectLine[] }) {
 
   const descriptions = lines.map(({ variantId, quantity }) => {
     const variant = variants.get(variantId);
-    const name = variant && `${getLocalizedName(variant, language)} (${variant.articleNo})`;
+    const name = variant && `${getLocalizedName(variant, language)}\n${variant.articleNo}`;
     return `${formatNumber(quantity)} × ${name ?? t("projects.unknownArticle")}`;
   });
   return (
@@ -24,7 +24,7 @@ function LineGroup({ title, lines }: { title: string; lines: ProjectLine[] }) {
         {title}
       </Text>
       <Card>
-        <Text>{descriptions.join("\n")}</Text>
+        <Text>{descriptions.join("\n\n")}</Text>
       </Card>
     </YStack>
   );

@@ -1,5 +1,5 @@
 import { type MessageKey, useTranslation } from "@luxkontor/i18n";
-import { Button, ListCard, Sheet, Text, XStack, YStack } from "@luxkontor/ui";
+import { Button, ListCard, Sheet, Text, useShowToast, XStack, YStack } from "@luxkontor/ui";
 import { useEffect, useState } from "react";
 
 import { useDataMutation } from "../../../../runtime/useDataMutation";
@@ -16,6 +16,7 @@ interface Choice {
   resolution: ConflictResolution;
   label: MessageKey;
   variant: "primary" | "secondary" | "danger";
+  deletesProject?: boolean;
 }
 
 /** The primary choice is the one that loses nothing. */
@@ -27,11 +28,11 @@ const CHOICES: Record<ConflictKind, Choice[]> = {
   ],
   deletedLocally: [
     { resolution: "server", label: "projects.keepProject", variant: "primary" },
-    { resolution: "local", label: "projects.delete", variant: "danger" },
+    { resolution: "local", label: "projects.delete", variant: "danger", deletesProject: true },
   ],
   deletedOnServer: [
     { resolution: "local", label: "projects.keepProject", variant: "primary" },
-    { resolution: "server", label: "projects.delete", variant: "danger" },
+    { resolution: "server", label: "projects.delete", variant: "danger", deletesProject: true },
   ],
 };
 
@@ -72,9 +73,27 @@ function DifferenceTable({ differences, headings }: { differences: ValueChange[]
   );
 }
 
-export function ConflictSheet({ project, onClose }: { project: Project; onClose: () => void }) {
+interface ConflictSheetProps {
+  project: Project;
+  onDeleted: () => void;
+  onClose: () => void;
+}
+
+export function ConflictSheet({ project, onDeleted, onClose }: ConflictSheetProps) {
   const { t } = useTranslation();
-  const resolving = useDataMutation(resolveConflict);
+  const showToast = useShowToast();
+  const resolving = useDataMutation(
+    (context, { resolution }: Choice) => resolveConflict(context, { projectId: project.id, resolution }),
+    {
+      onSuccess(_result, { resolution, deletesProject }) {
+        if (resolution === "both") showToast({ message: t("projects.keptBoth") });
+        if (deletesProject) {
+          showToast({ message: t("projects.deleted") });
+          onDeleted();
+        }
+      },
+    },
+  );
   const kind = getConflictKind(project);
   const isResolved = project.syncState !== "conflict";
 
@@ -82,13 +101,13 @@ export function ConflictSheet({ project, onClose }: { project: Project; onClose:
     if (isResolved) onClose();
   }, [isResolved, onClose]);
 
-  const buttons = CHOICES[kind].map(({ resolution, label, variant }) => (
+  const buttons = CHOICES[kind].map((choice) => (
     <Button
-      key={resolution}
-      variant={variant}
-      label={t(label)}
+      key={choice.resolution}
+      variant={choice.variant}
+      label={t(choice.label)}
       disabled={resolving.isPending}
-      onPress={() => resolving.mutate({ projectId: project.id, resolution })}
+      onPress={() => resolving.mutate(choice)}
     />
   ));
   return (

@@ -16,7 +16,8 @@ import { type PropsWithChildren, useState } from "react";
 
 import { useDataMutation } from "../../../../runtime/useDataMutation";
 import { useTrackEvent } from "../../../analytics/hooks/useTrackEvent";
-import { exportQuote, type QuoteOptions, saveQuoteDefaults } from "../../data/exportQuote";
+import { exportQuote, type QuoteOptions } from "../../data/exportQuote";
+import { saveQuoteDefaults } from "../../data/quoteDefaults";
 import { useQuoteDefaults } from "../../hooks/useQuoteDefaults";
 import type { Project } from "../../lib/project";
 

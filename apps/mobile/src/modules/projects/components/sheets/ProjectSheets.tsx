@@ -82,7 +82,7 @@ export function ProjectSheets(props: ProjectSheetsProps) {
     case "export":
       return <ExportSheet project={project} onClose={onClose} />;
     case "conflict":
-      return <ConflictSheet project={project} onClose={onClose} />;
+      return <ConflictSheet project={project} onDeleted={onLeave} onClose={onClose} />;
     case "delete":
       return <DeleteProjectSheet id={project.id} name={project.content.name} onDeleted={onLeave} onClose={onClose} />;
     case null:
