@@ -13,6 +13,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const bar = (
     <XStack
       role="tablist"
+      paddingHorizontal={4}
       paddingTop={8}
       paddingBottom={Math.max(insets.bottom, 6)}
       borderTopWidth={1}

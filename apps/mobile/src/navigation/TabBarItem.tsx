@@ -42,7 +42,7 @@ export function TabBarItem({ name, isSelected, badgeCount, onPress }: TabBarItem
     >
       <Text
         fontFamily={isSelected ? "semibold" : "medium"}
-        fontSize={11.5}
+        fontSize={11}
         lineHeight="16px"
         color={color}
         numberOfLines={1}

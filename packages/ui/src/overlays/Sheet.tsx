@@ -42,6 +42,8 @@ function SheetPanel({ title, onClose, footer, children }: PropsWithChildren<Shee
         <YStack
           flexShrink={1}
           paddingBottom={isTablet ? 16 : Math.max(insets.bottom, 16)}
+          borderWidth={isTablet ? 1 : 0}
+          borderColor="border"
           borderTopLeftRadius={24}
           borderTopRightRadius={24}
           borderBottomLeftRadius={bottomRadius}

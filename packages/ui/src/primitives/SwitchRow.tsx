@@ -1,4 +1,4 @@
-import { Switch } from "react-native";
+import { Switch, useWindowDimensions } from "react-native";
 
 import { COLORS } from "../theme/colors";
 import { useColors } from "../theme/ThemeProvider";
@@ -6,13 +6,17 @@ import { ListRow, type ListRowProps } from "./ListRow";
 import { XStack, YStack } from "./Stacks";
 import { Touchable } from "./Touchable";
 
+/** Above this font scale, a long word needs the width of the icon. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
+
 interface SwitchRowProps extends Pick<ListRowProps, "title" | "description" | "icon" | "disabled"> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, disabled, icon, ...rowProps }: SwitchRowProps) {
   const colors = useColors();
+  const showsIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <XStack paddingRight={14}>
       {/* The text enlarges the touch target. Screen readers operate the switch itself. */}
@@ -24,7 +28,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
         onPress={() => onChange(!value)}
         style={{ flex: 1 }}
       >
-        <ListRow {...rowProps} />
+        <ListRow icon={showsIcon ? icon : undefined} {...rowProps} />
       </Touchable>
       <YStack>
         <Switch
