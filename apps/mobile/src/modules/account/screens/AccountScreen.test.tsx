@@ -126,7 +126,7 @@ describe("addresses", () => {
     await pressControl("Austria", "radio");
     await pressControl("Save");
 
-    expect(await screen.findByText("Musterweg 1, 1010 Wien, AT")).toBeOnTheScreen();
+    expect(await screen.findByText("Musterweg 1\n1010 Wien, AT")).toBeOnTheScreen();
   });
 
   test("an edit survives a failed save and an accidental close", async () => {

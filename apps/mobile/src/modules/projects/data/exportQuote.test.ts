@@ -93,7 +93,7 @@ describe("for an offline customer", () => {
 });
 
 describe("for a guest", () => {
-  /** Creates a project in which every text is text. */
+  /** Creates a project whose name, client, site, room and product name equal text. */
   async function createProjectWithText(text) {
     ({ context } = await createTestDevice(server, { isSynced: false }));
     await storeCatalog(context, [createProduct("A-1", { nameEn: text })]);

@@ -11,7 +11,7 @@ import { listConflictDifferences } from "../lib/reconcileProject";
 import { removeItem, setItemQuantity } from "./itemEdits";
 import { createProject, deleteProject, setProjectDetail } from "./projectEdits";
 import { readProjectView } from "./readProjectView";
-import { resolveConflict } from "./resolveConflict";
+import { resolveConflict, retryRejectedProject } from "./resolveConflict";
 import { editProject } from "./saveProjectEdit";
 import { shareProjectLink } from "./shareLinks";
 
@@ -56,7 +56,10 @@ beforeEach(async () => {
   await syncInOrder(phone, tablet);
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test("an edit reaches the other device with its history", async () => {
   await setQuantity(phone, 5);
@@ -136,6 +139,22 @@ test("a rejected project is sent again after an edit", async () => {
   await syncInOrder(phone);
 
   await removeItem(phone, { projectId, itemId: unknownItemId });
+  await syncInOrder(phone);
+
+  expect(await fetchServerQuantities()).toEqual({ "Office 2F": 5 });
+});
+
+test("a rejected project is sent again after a retry", async () => {
+  const refusal = Response.json(
+    { error: { code: "validation_failed", message: "project is invalid" } },
+    { status: 422 },
+  );
+  await setQuantity(phone, 5);
+  jest.spyOn(globalThis, "fetch").mockResolvedValueOnce(refusal);
+  await syncInOrder(phone);
+  expect(await readSyncStates(phone)).toEqual({ "Office 2F": "rejected" });
+
+  await retryRejectedProject(phone, projectId);
   await syncInOrder(phone);
 
   expect(await fetchServerQuantities()).toEqual({ "Office 2F": 5 });

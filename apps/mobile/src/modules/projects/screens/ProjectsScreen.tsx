@@ -8,6 +8,7 @@ import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
 import { QueryFallback } from "../../../components/QueryFallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useIsFirstSyncPending } from "../../../runtime/useIsFirstSyncPending";
+import { useSyncStatus } from "../../../runtime/useRuntime";
 import { ProjectList } from "../components/ProjectList";
 import { ProjectPane } from "../components/ProjectPane";
 import { NewProjectSheet } from "../components/sheets/NewProjectSheet";
@@ -19,6 +20,7 @@ export function ProjectsScreen() {
   const isTablet = useIsTablet();
   const projectsQuery = useProjects();
   const isFirstSyncPending = useIsFirstSyncPending("projects");
+  const hasSyncFailed = useSyncStatus("projects").error !== null;
   const [isCreating, setIsCreating] = useState(false);
   const [openedProjectId, setOpenedProjectId] = useState<string>();
   const projects = projectsQuery.data ?? [];
@@ -72,7 +74,7 @@ export function ProjectsScreen() {
           }
         />
       ) : (
-        <Screen title={t("common.projectsTab")} footer={isFirstSyncPending && createButton}>
+        <Screen title={t("common.projectsTab")} footer={isFirstSyncPending && hasSyncFailed && createButton}>
           {projectsQuery.data ? emptyState : <QueryFallback query={projectsQuery} />}
         </Screen>
       )}
