@@ -55,6 +55,9 @@ async def run_periodic_tasks(tasks: list[PeriodicTask]) -> None:
     try:
         await asyncio.Future()
     finally:
+        # A run that is cancelled before it enters run_task is logged as failed, so the submitted runs start first.
+        scheduler.pause()
+        await asyncio.sleep(0)
         scheduler.shutdown(wait=False)
         # The shutdown cancels the runs. They must release their connections before the caller closes the pool.
         await asyncio.gather(*active_runs, return_exceptions=True)
