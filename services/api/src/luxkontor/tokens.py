@@ -2,9 +2,12 @@
 
 import hashlib
 import hmac
+import re
 import secrets
 
 from pydantic import SecretStr
+
+TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]{1,64}")
 
 
 def generate_token() -> str:

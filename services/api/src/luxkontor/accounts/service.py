@@ -8,7 +8,7 @@ from luxkontor.accounts.errors import InvalidCredentialsError
 from luxkontor.accounts.models import User, UserRole
 from luxkontor.accounts.passwords import verify_password
 from luxkontor.accounts.schemas import UserUpdate
-from luxkontor.errors import NotFoundError
+from luxkontor.errors import NotFoundError, UnauthorizedError
 from luxkontor.realtime.events import ChangeEvent, publish_event
 
 
@@ -32,6 +32,13 @@ async def get_user_for_update(session: AsyncSession, user_id: UUID) -> User:
     if user is None:
         raise NotFoundError("user", user_id)
     return user
+
+
+async def block_user_deletion(session: AsyncSession, user_id: UUID) -> None:
+    """Keep the user's rows until the transaction ends, or raise UnauthorizedError if they have just been deleted."""
+    statement = select(User.id).where(User.id == user_id).with_for_update(read=True, key_share=True)
+    if await session.scalar(statement) is None:
+        raise UnauthorizedError(f"user {user_id} was deleted during the request")
 
 
 async def find_user_by_email(session: AsyncSession, email: str) -> User | None:

@@ -1,16 +1,14 @@
 """CSRF protection: each form submits a keyed hash of a random cookie."""
 
 import hmac
-import re
 
 from fastapi import Request, Response
 
 from luxkontor.errors import ApiError
 from luxkontor.pages.cookies import set_cookie
-from luxkontor.tokens import derive_token, generate_token
+from luxkontor.tokens import TOKEN_PATTERN, derive_token, generate_token
 
 CSRF_COOKIE_NAME = "csrf"
-CSRF_COOKIE_PATTERN = re.compile(r"[A-Za-z0-9_-]{1,64}")
 CSRF_FIELD_NAME = "csrfToken"
 
 
@@ -21,7 +19,7 @@ class InvalidCsrfTokenError(ApiError):
 
 def get_csrf_cookie(request: Request) -> str:
     cookie_value = request.cookies.get(CSRF_COOKIE_NAME, "")
-    return cookie_value if CSRF_COOKIE_PATTERN.fullmatch(cookie_value) else generate_token()
+    return cookie_value if TOKEN_PATTERN.fullmatch(cookie_value) else generate_token()
 
 
 def set_csrf_cookie(request: Request, response: Response, cookie_value: str) -> None:

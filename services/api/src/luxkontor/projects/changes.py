@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, delete, select, text
+from sqlalchemy import delete, select, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from luxkontor.catalog.models import Variant
+from luxkontor.catalog.service import find_unknown_variant_ids
 from luxkontor.database import SessionFactory, get_current_time
 from luxkontor.projects.errors import ProjectConflictError, UnknownVariantError
 from luxkontor.projects.history import append_events, log_server_event
@@ -20,7 +20,6 @@ from luxkontor.projects.service import begin_project_change, get_project, read_p
 # A change that is resent later than this answers 409, which the app resolves itself when both copies are equal.
 CHANGE_ID_RETENTION = timedelta(days=90)
 
-KNOWN_VARIANTS_STATEMENT = select(Variant.id).where(Variant.id == any_(bindparam("variant_ids")))
 INSERT_ITEMS_STATEMENT = text("""
     INSERT INTO project_items (project_id, id, variant_id, quantity, room, unit_price_snapshot, sort)
     SELECT :project_id, item.*
@@ -87,9 +86,7 @@ async def _require_revision(session: AsyncSession, project: Project, base_revisi
 
 
 async def _require_known_variants(session: AsyncSession, items: Sequence[ProjectItemFields]) -> None:
-    variant_ids = {item.variant_id for item in items}
-    known_ids = set(await session.scalars(KNOWN_VARIANTS_STATEMENT, {"variant_ids": list(variant_ids)}))
-    if unknown_ids := sorted(variant_ids - known_ids):
+    if unknown_ids := sorted(await find_unknown_variant_ids(session, {item.variant_id for item in items})):
         raise UnknownVariantError(f"variantId {unknown_ids[0]} does not exist", details={"variantIds": unknown_ids})
 
 

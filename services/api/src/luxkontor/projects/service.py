@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
+from luxkontor.accounts.service import block_user_deletion
 from luxkontor.change_feed import ChangePage, read_change_page
 from luxkontor.database import acquire_advisory_lock
 from luxkontor.errors import NotFoundError
@@ -14,7 +15,8 @@ from luxkontor.realtime.events import ChangeEvent, publish_event
 
 async def begin_project_change(session: AsyncSession, owner_id: UUID) -> None:
     """Lock the owner's project and event feeds, and notify the owner's devices when the transaction commits."""
-    await acquire_advisory_lock(session, f"projects:{owner_id}")
+    await block_user_deletion(session, owner_id)
+    await _lock_projects(session, owner_id)
     await publish_event(session, owner_id, ChangeEvent(type="projects_changed"))
 
 
@@ -36,8 +38,12 @@ async def read_project_page(
     session: AsyncSession, owner_id: UUID, *, cursor: str | None, page_size: int
 ) -> ChangePage[ProjectResponse]:
     # The items come from a second statement. Without the lock, they could belong to a later revision.
-    await acquire_advisory_lock(session, f"projects:{owner_id}")
+    await _lock_projects(session, owner_id)
     statement = select(Project).where(Project.owner_id == owner_id).options(selectinload(Project.items))
     return await read_change_page(
         session, statement, cursor=cursor, page_size=page_size, convert_row=ProjectResponse.model_validate
     )
+
+
+async def _lock_projects(session: AsyncSession, owner_id: UUID) -> None:
+    await acquire_advisory_lock(session, f"projects:{owner_id}")

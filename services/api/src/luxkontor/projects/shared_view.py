@@ -1,6 +1,5 @@
 """What the holder of a share link may see of a project."""
 
-import re
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -13,8 +12,7 @@ from luxkontor.errors import NotFoundError
 from luxkontor.pricing.rules import calculate_totals
 from luxkontor.projects.models import Project, ProjectItem
 from luxkontor.projects.schemas import SharedItem, SharedProjectResponse, SharedTotals
-
-TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]{1,64}")
+from luxkontor.tokens import TOKEN_PATTERN
 
 ITEMS_STATEMENT = (
     select(
