@@ -9,12 +9,14 @@ import { useSettings } from "./modules/settings/hooks/useSettings";
 import { useAutomaticSync } from "./modules/sync/hooks/useAutomaticSync";
 import { useStorageFullNotice } from "./modules/sync/hooks/useStorageFullNotice";
 import { AppNavigation } from "./navigation/AppNavigation";
+import { usePendingLink } from "./navigation/usePendingLink";
 import { useServices } from "./runtime/useRuntime";
 
 export function AppShell() {
   const { lifecycle } = useServices();
   const { isOnboardingComplete } = useSettings();
   const insets = useSafeAreaInsets();
+  const pendingLink = usePendingLink();
 
   useAutomaticSync();
   useStorageFullNotice();
@@ -27,7 +29,7 @@ export function AppShell() {
       <YStack flex={1} paddingLeft={insets.left} paddingRight={insets.right} backgroundColor="background">
         <KeyboardAvoider>
           <YStack flex={1}>
-            {isOnboardingComplete ? <AppNavigation /> : <OnboardingScreen />}
+            {isOnboardingComplete ? <AppNavigation pendingLink={pendingLink} /> : <OnboardingScreen />}
             <ToastViewport edge="bottom" />
           </YStack>
         </KeyboardAvoider>

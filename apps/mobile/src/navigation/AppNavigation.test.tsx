@@ -41,3 +41,12 @@ test.each([
 
   expect(screen.queryAllByRole("tab")).toHaveLength(tabCount);
 });
+
+test("a link that arrives during onboarding opens after it", async () => {
+  const { services } = await renderApp({ isOnboardingComplete: false });
+
+  await act(() => services.links.emitUrl("luxkontor://p/DL-150-830-WH"));
+  await pressControl("Continue as guest");
+
+  expect(await screen.findByRole("button", { name: "Add to cart" })).toBeOnTheScreen();
+});

@@ -29,10 +29,10 @@ function useNavigationTheme(): Theme {
   );
 }
 
-export function AppNavigation() {
+export function AppNavigation({ pendingLink }: { pendingLink: string | null }) {
   const services = useServices();
   const theme = useNavigationTheme();
-  const linking = useMemo(() => createLinkingOptions(services), [services]);
+  const linking = useMemo(() => createLinkingOptions(services, pendingLink), [services, pendingLink]);
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const trackScreenView = useTrackScreenView(navigationRef);
   return (

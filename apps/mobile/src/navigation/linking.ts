@@ -3,10 +3,13 @@ import type { LinkingOptions } from "@react-navigation/native";
 import type { AppServices } from "../platform/AppServices";
 import type { RootStackParamList } from "./routes";
 
-export function createLinkingOptions({ apiUrl, links }: AppServices): LinkingOptions<RootStackParamList> {
+export function createLinkingOptions(
+  { apiUrl, links }: AppServices,
+  pendingLink: string | null,
+): LinkingOptions<RootStackParamList> {
   return {
     prefixes: [links.createAppUrl(""), apiUrl],
-    getInitialURL: () => links.getInitialUrl(),
+    getInitialURL: () => pendingLink ?? links.getInitialUrl(),
     subscribe: (listener) => links.onUrl(listener),
     config: {
       initialRouteName: "Tabs",

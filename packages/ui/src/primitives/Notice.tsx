@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { type Tone, TONE_COLORS } from "../theme/colors";
 import { Icon, type IconSource } from "./Icon";
@@ -15,6 +16,12 @@ interface NoticeProps {
 /** An inline banner. Its children, such as a button, follow the message. */
 export function Notice({ message, title, tone = "neutral", icon, children }: PropsWithChildren<NoticeProps>) {
   const { color, background } = TONE_COLORS[tone];
+
+  useEffect(() => {
+    // Only Android has live regions.
+    if (tone === "danger" && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
   return (
     <XStack alignItems="flex-start" gap={10} padding={12} borderRadius="control" backgroundColor={background}>
       {icon && <Icon icon={icon} color={color} size={20} />}
