@@ -1,3 +1,4 @@
+export { BottomBar } from "./layout/BottomBar";
 export { ConsumedInset } from "./layout/ConsumedInset";
 export { KeyboardAvoider } from "./layout/KeyboardAvoider";
 export { Screen } from "./layout/Screen";

@@ -1,4 +1,4 @@
-import { DarkTheme, useIsKeyboardVisible, XStack } from "@luxkontor/ui";
+import { BottomBar, DarkTheme, useIsKeyboardVisible, XStack } from "@luxkontor/ui";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 
 import { useCartLineCount } from "../modules/cart/hooks/useCartLineCount";
@@ -34,5 +34,5 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       ))}
     </XStack>
   );
-  return state.routes[state.index]?.name === "Scan" ? <DarkTheme>{bar}</DarkTheme> : bar;
+  return <BottomBar>{state.routes[state.index]?.name === "Scan" ? <DarkTheme>{bar}</DarkTheme> : bar}</BottomBar>;
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { XStack, YStack } from "../primitives/Stacks";
+import { BottomBar } from "./BottomBar";
 import { MAX_CONTENT_WIDTH } from "./ScrollContent";
 import { Heading } from "../primitives/Heading";
 
@@ -29,17 +30,19 @@ export function Screen({ title, actions, footer, children }: PropsWithChildren<S
       ) : null}
       <YStack flex={1}>{children}</YStack>
       {footer ? (
-        <YStack
-          paddingTop={12}
-          paddingBottom={Math.max(insets.bottom, 12)}
-          borderTopWidth={1}
-          borderColor="border"
-          backgroundColor="surface"
-        >
-          <YStack alignSelf="center" gap={8} width="100%" maxWidth={MAX_CONTENT_WIDTH} paddingHorizontal={16}>
-            {footer}
+        <BottomBar>
+          <YStack
+            paddingTop={12}
+            paddingBottom={Math.max(insets.bottom, 12)}
+            borderTopWidth={1}
+            borderColor="border"
+            backgroundColor="surface"
+          >
+            <YStack alignSelf="center" gap={8} width="100%" maxWidth={MAX_CONTENT_WIDTH} paddingHorizontal={16}>
+              {footer}
+            </YStack>
           </YStack>
-        </YStack>
+        </BottomBar>
       ) : null}
     </YStack>
   );

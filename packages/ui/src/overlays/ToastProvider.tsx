@@ -17,11 +17,19 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
+interface BottomBarSize {
+  id: string;
+  height: number;
+}
+
 interface ToastState {
   toast: Toast | null;
   /** The mounted viewports. The last one is on top and shows the toast. */
   viewportIds: string[];
   setViewportIds: Dispatch<SetStateAction<string[]>>;
+  /** The bars that are stacked at the bottom of the focused screen. */
+  bottomBars: BottomBarSize[];
+  setBottomBars: Dispatch<SetStateAction<BottomBarSize[]>>;
 }
 
 type ShowToast = (toast: Toast | null) => void;
@@ -32,7 +40,11 @@ const ToastStateContext = createContext<ToastState | null>(null);
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast | null>(null);
   const [viewportIds, setViewportIds] = useState<string[]>([]);
-  const state = useMemo(() => ({ toast, viewportIds, setViewportIds }), [toast, viewportIds]);
+  const [bottomBars, setBottomBars] = useState<BottomBarSize[]>([]);
+  const state = useMemo(
+    () => ({ toast, viewportIds, setViewportIds, bottomBars, setBottomBars }),
+    [toast, viewportIds, bottomBars],
+  );
 
   useEffect(() => {
     if (!toast) return;

@@ -10,16 +10,13 @@ import { Text } from "../primitives/Text";
 import { DarkTheme } from "../theme/ThemeProvider";
 import { useShowToast, useToastState } from "./ToastProvider";
 
-/** Keeps the toast above a tab bar and an action bar. */
-const BOTTOM_OFFSET = 148;
-
 /** Draws the current toast. A modal covers the root view, so each sheet has a viewport of its own. */
 export function ToastViewport({ edge }: { edge: "top" | "bottom" }) {
   const { t } = useTranslation();
   const id = useId();
   const insets = useSafeAreaInsets();
   const showToast = useShowToast();
-  const { toast, viewportIds, setViewportIds } = useToastState();
+  const { toast, viewportIds, setViewportIds, bottomBars } = useToastState();
 
   useEffect(() => {
     setViewportIds((ids) => [...ids, id]);
@@ -29,7 +26,8 @@ export function ToastViewport({ edge }: { edge: "top" | "bottom" }) {
   if (!toast || viewportIds.at(-1) !== id) return null;
 
   const { message, action } = toast;
-  const position = edge === "top" ? { top: insets.top + 8 } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const barsHeight = bottomBars.reduce((sum, bar) => sum + bar.height, 0);
+  const position = edge === "top" ? { top: insets.top + 8 } : { bottom: Math.max(barsHeight, insets.bottom) + 8 };
   return (
     <DarkTheme>
       <XStack
