@@ -24,6 +24,10 @@ export class FakeFileService implements FileService {
     return this.files.has(getPath(location));
   }
 
+  async readFileHeader(location: FileLocation, byteCount: number): Promise<Uint8Array> {
+    return new Uint8Array(await this.getFile(location).content.slice(0, byteCount).arrayBuffer());
+  }
+
   async downloadFile(url: string, location: FileLocation): Promise<void> {
     const response = await this.fetch(url, { method: "GET" });
     if (!response.ok) throw new Error(`GET ${url} answered ${response.status}`);

@@ -7,6 +7,8 @@ export interface FileLocation {
 
 export interface FileService {
   hasFile(location: FileLocation): Promise<boolean>;
+  /** Returns at most the first byteCount bytes of an existing file. */
+  readFileHeader(location: FileLocation, byteCount: number): Promise<Uint8Array>;
   /** Creates the file only when the whole download has succeeded. */
   downloadFile(url: string, location: FileLocation): Promise<void>;
   /** Writes text as UTF-8. */

@@ -1,5 +1,5 @@
 import type { Asset } from "expo-asset";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
@@ -23,6 +23,14 @@ async function createFontDataUrl(asset: Asset): Promise<string> {
 export const expoFileService: FileService = {
   async hasFile(location) {
     return getFile(location).exists;
+  },
+  async readFileHeader(location, byteCount) {
+    const handle = getFile(location).open(FileMode.ReadOnly);
+    try {
+      return await handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
   },
   async downloadFile(url, location) {
     // Android writes directly to the destination, so an interrupted download would leave a partial file there.

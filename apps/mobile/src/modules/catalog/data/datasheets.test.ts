@@ -42,9 +42,19 @@ test("a failed download is not cached", async () => {
 });
 
 test("the page of a captive portal is not cached as the datasheet", async () => {
-  services.network.setMode("captivePortal");
+  services.network.modeTrigger = { request: `GET ${datasheet.url}`, mode: "captivePortal" };
 
   await expect(openDatasheet(context, datasheet)).rejects.toMatchObject({ code: "unexpected_response" });
 
   expect(await isDatasheetCached(context, datasheet.url)).toBe(false);
+});
+
+test("a datasheet is downloaded again after a captive portal has answered its request", async () => {
+  services.network.modeTrigger = { request: `GET ${datasheet.url}`, mode: "captivePortal" };
+  await expect(openDatasheet(context, datasheet)).rejects.toThrow("is not a PDF");
+  services.network.setMode("online");
+
+  await openDatasheet(context, datasheet);
+
+  expect(await services.files.viewedFiles[0].content.slice(0, 5).text()).toBe("%PDF-");
 });
