@@ -64,6 +64,7 @@ export const DISCONTINUED_DOWNLIGHT = {
   successorArticleNo: DOWNLIGHT.articleNo,
 } as const;
 
+/** No test may order it, so that its stock on the shared server stays at 2,400. */
 export const EPREL_BULB = {
   articleNo: "LB-060-827-WH",
   ean: "2000200600015",

@@ -28,6 +28,11 @@ test("cart and checkout", async ({ app, page }) => {
   await expect(app.getText(t("products.inStock"))).toBeVisible();
   await captureScreen(page, "cart");
 
+  await app.pressControl(t("cart.changeVariant"));
+  await expect(app.getControl(t("products.applyVariant"))).toBeVisible();
+  await captureScreen(page, "cart-variant");
+  await app.pressControl(t("common.close"));
+
   await page.getByLabel(t("cart.reference")).fill("Büro 2. OG");
   await page.getByLabel(t("cart.note")).fill("Tor 2, 7:00–15:00");
   await captureScreen(page, "cart-delivery");

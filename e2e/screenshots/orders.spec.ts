@@ -13,7 +13,7 @@ test("orders", async ({ app, page }) => {
   await captureScreen(page, "order-shipped");
 
   await app.pressControl(t("orders.reorder"));
-  await expect(app.getControl(t("orders.openCart"))).toBeVisible();
+  await expect(app.getControl(t("cart.openCart"))).toBeVisible();
   await captureScreen(page, "order-reorder");
 });
 

@@ -1,4 +1,11 @@
-import { DISCONTINUED_DOWNLIGHT, DOWNLIGHT, HIGH_BAY, PANEL, UNKNOWN_EAN } from "../../dev/testing/seedValues";
+import {
+  DISCONTINUED_DOWNLIGHT,
+  DOWNLIGHT,
+  EPREL_BULB,
+  HIGH_BAY,
+  PANEL,
+  UNKNOWN_EAN,
+} from "../../dev/testing/seedValues";
 import { test } from "../support/cameraFixtures";
 import type { Label } from "../support/cameraVideo";
 import { captureScreen } from "../support/captureScreen";
@@ -46,6 +53,21 @@ test("scanner", async ({ app, camera, page }) => {
   await app.pressControl(t("common.close"));
   await app.pressControl(t("scanner.recentScans"));
   await captureScreen(page, "scan-recent");
+});
+
+test("energy label of several variants", async ({ app, camera, page, server }) => {
+  // Each seeded variant has an EPREL ID of its own, which differs from its siblings' in the last digit.
+  const siblingIdPattern = new RegExp(`"${EPREL_BULB.eprelId.slice(0, -1)}\\d"`, "g");
+  await page.route(`${server.apiUrl}/catalog?*`, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(siblingIdPattern, `"${EPREL_BULB.eprelId}"`);
+    await route.fulfill({ response, body });
+  });
+  await app.launchApp({ path: "scan" });
+
+  camera.showLabel({ symbology: "qrcode", text: `https://eprel.ec.europa.eu/qr/${EPREL_BULB.eprelId}` });
+  await expect(app.getText(app.t("scanner.ambiguousLabel"))).toBeVisible();
+  await captureScreen(page, "scan-variant-choice");
 });
 
 test("scanner of a project room", async ({ app, camera, page }) => {

@@ -7,5 +7,5 @@ export async function fillCart(app: PreviewApp, rows: string[]): Promise<void> {
   await page.getByLabel(t("cart.quickOrderLabel")).fill(rows.join("\n"));
   await app.pressControl(t("cart.checkList"));
   await app.pressControl(t("cart.addMatches", { count: rows.length }));
-  await app.pressControl(t("common.dismissMessage"));
+  await app.getControl(t("cart.clear")).waitFor();
 }

@@ -47,7 +47,11 @@ export function RootNavigator() {
       <Stack.Screen name="Profile" component={ProfilePane} options={{ title: t("account.profileAndCompany") }} />
       <Stack.Screen name="Addresses" component={AddressesPane} options={{ title: t("addresses.title") }} />
 
-      <Stack.Screen name="Product" component={ProductScreen} options={{ title: t("catalog.product") }} />
+      <Stack.Screen
+        name="Product"
+        component={ProductScreen}
+        options={{ title: t("catalog.product"), headerTitle: "" }}
+      />
       <Stack.Screen name="ProductSearch" component={ProductSearchScreen} options={{ title: t("catalog.addProduct") }} />
 
       <Stack.Screen name="QuickOrder" component={QuickOrderScreen} options={{ title: t("cart.quickOrder") }} />

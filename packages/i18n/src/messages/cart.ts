@@ -14,6 +14,23 @@ export const cart = {
     de: "Der Warenkorb fasst höchstens {{limit}} Positionen.",
     en: "The cart holds at most {{limit}} items.",
   },
+  openCart: { de: "Zum Warenkorb", en: "Open cart" },
+  addedAtCurrentPrices: {
+    de: {
+      one: "1 Position liegt zum aktuellen Preis im Warenkorb.",
+      other: "{{count}} Positionen liegen zu den aktuellen Preisen im Warenkorb.",
+    },
+    en: {
+      one: "1 item is in the cart at the current price.",
+      other: "{{count}} items are in the cart at current prices.",
+    },
+  },
+  nothingAdded: { de: "Es wurde nichts in den Warenkorb gelegt.", en: "Nothing was added to the cart." },
+  leftOutUnavailable: { de: "Nicht übernommen, weil nicht mehr lieferbar", en: "Left out because discontinued" },
+  leftOutOverLimit: {
+    de: "Nicht übernommen, weil der Warenkorb nur {{limit}} Positionen fasst",
+    en: "Left out because the cart holds only {{limit}} items",
+  },
   linesRemoved: {
     de: { one: "Position entfernt", other: "{{count}} Positionen entfernt" },
     en: { one: "Item removed", other: "{{count}} items removed" },
@@ -25,13 +42,13 @@ export const cart = {
         "{{count}} Positionen wurden nicht gespeichert, weil die Artikel unbekannt sind oder der Warenkorb voll ist.",
     },
     en: {
-      one: "1 item was not saved because the article is unknown or the cart is full.",
-      other: "{{count}} items were not saved because the articles are unknown or the cart is full.",
+      one: "1 item was not saved because it is not in the catalog or the cart is full.",
+      other: "{{count}} items were not saved because they are not in the catalog or the cart is full.",
     },
   },
   acknowledge: { de: "Verstanden", en: "Got it" },
   removeArticle: { de: "{{articleNo}} entfernen", en: "Remove {{articleNo}}" },
-  removeDiscontinued: { de: "Nicht Lieferbares entfernen", en: "Remove discontinued items" },
+  removeDiscontinued: { de: "Betroffene Artikel entfernen", en: "Remove discontinued items" },
   replaceWith: { de: "Durch {{articleNo}} ersetzen", en: "Replace with {{articleNo}}" },
   changeVariant: { de: "Variante ändern", en: "Change variant" },
   clear: { de: "Warenkorb leeren", en: "Empty the cart" },
@@ -46,14 +63,21 @@ export const cart = {
     de: "Wählen Sie Produkte im Katalog, scannen Sie ein Etikett oder fügen Sie eine Liste ein.",
     en: "Choose products from the catalog, scan a label or paste a list.",
   },
+  openCatalog: { de: "Zum Katalog", en: "Open catalog" },
   showOrders: { de: "Frühere Bestellungen", en: "Previous orders" },
-  unknownVariantTitle: { de: "{{quantity}} × neuer Artikel", en: "{{quantity}} × new article" },
+  unknownVariantTitle: { de: "{{quantity}} × neuer Artikel", en: "{{quantity}} × new item" },
   unknownVariantMessage: {
     de: "Name und Preis folgen mit der nächsten Katalogaktualisierung.",
     en: "Its name and price follow with the next catalog update.",
   },
-  backorder: { de: "{{quantity}} als Nachlieferung, Termin\u00a0offen", en: "{{quantity}} on backorder, no date yet" },
-  backorderWithDate: { de: "{{quantity}} als Nachlieferung ab {{day}}", en: "{{quantity}} on backorder, due {{day}}" },
+  backorder: {
+    de: "Nachlieferung: {{quantity}}\u00a0Stück, Termin\u00a0offen",
+    en: "{{quantity}} on backorder, no date yet",
+  },
+  backorderWithDate: {
+    de: "Nachlieferung: {{quantity}}\u00a0Stück ab\u00a0{{day}}",
+    en: "{{quantity}} on backorder, due\u00a0{{day}}",
+  },
   grossTotal: { de: "Gesamt inkl. MwSt.", en: "Total incl. VAT" },
   checkout: { de: "Zur Kasse", en: "Checkout" },
   showDetails: { de: "Details ansehen", en: "Show details" },
@@ -77,8 +101,8 @@ export const cart = {
     en: "Your account was not approved for ordering. Please contact our sales team.",
   },
   blocker_discontinued: {
-    de: "Entfernen oder ersetzen Sie die nicht mehr lieferbaren Artikel, um zu bestellen.",
-    en: "Remove or replace the discontinued items to order.",
+    de: "Bitte entfernen oder ersetzen Sie zuerst die nicht mehr lieferbaren Artikel.",
+    en: "Please remove or replace the discontinued items first.",
   },
   blocker_lineLimit: {
     de: "Eine Bestellung fasst höchstens {{limit}} Positionen. Bitte entfernen Sie einige.",
@@ -95,8 +119,8 @@ export const cart = {
 
   quickOrder: { de: "Schnellbestellung", en: "Quick order" },
   quickOrderIntro: {
-    de: "Fügen Sie eine Liste aus Excel oder einer E-Mail ein, oder tippen Sie einen Artikel je Zeile.",
-    en: "Paste a list from Excel or an email, or type one article per line.",
+    de: "Fügen Sie eine Liste aus Excel oder einer E-Mail ein oder erfassen Sie einen Artikel pro Zeile.",
+    en: "Paste a list from Excel or an email, or type one item per line.",
   },
   quickOrderLabel: { de: "Artikelnummer oder EAN und Menge", en: "Article number or EAN and quantity" },
   quickOrderPlaceholder: { de: "Artikelnummer 5\nEAN; 12", en: "Article number 5\nEAN; 12" },
@@ -116,16 +140,16 @@ export const cart = {
   },
   matchCount: {
     de: { one: "1 Artikel erkannt", other: "{{count}} Artikel erkannt" },
-    en: { one: "1 article recognized", other: "{{count}} articles recognized" },
+    en: { one: "1 item found", other: "{{count}} items found" },
   },
   problemCount: {
     de: {
-      one: "1 Zeile wird nicht übernommen und bleibt zum Korrigieren stehen.",
-      other: "{{count}} Zeilen werden nicht übernommen und bleiben zum Korrigieren stehen.",
+      one: "1 Zeile wird nicht übernommen. Sie können sie danach korrigieren.",
+      other: "{{count}} Zeilen werden nicht übernommen. Sie können sie danach korrigieren.",
     },
     en: {
-      one: "1 line will not be added and is kept for you to correct.",
-      other: "{{count}} lines will not be added and are kept for you to correct.",
+      one: "1 line will not be added. You can correct it afterwards.",
+      other: "{{count}} lines will not be added. You can correct them afterwards.",
     },
   },
   sourceLine: { de: "Zeile {{lineNumber}}", en: "Line {{lineNumber}}" },
@@ -151,7 +175,7 @@ export const cart = {
     de: "Excel hat die EAN gekürzt. Formatieren Sie die Spalte als Zahl ohne Dezimalstellen und kopieren Sie sie erneut.",
     en: "Excel has shortened the EAN. Format the column as a number without decimals and copy it again.",
   },
-  problem_discontinued: { de: "Der Artikel ist nicht mehr lieferbar.", en: "The article is discontinued." },
+  problem_discontinued: { de: "Der Artikel ist nicht mehr lieferbar.", en: "The item is discontinued." },
   problem_missingQuantity: {
     de: "Die Menge fehlt, oder ihre Spalte heißt nicht „Menge“.",
     en: "The quantity is missing, or its column is not named “Quantity”.",
@@ -166,14 +190,14 @@ export const cart = {
   },
   problem_quantityTooLarge: {
     de: "Je Artikel sind insgesamt höchstens {{limit}} Stück möglich.",
-    en: "The total per article can be at most {{limit}}.",
+    en: "The total per item can be at most {{limit}}.",
   },
   problem_severalArticles: {
-    de: "Die Zeile nennt mehrere Artikel oder Verpackungen. Schreiben Sie einen Artikel je Zeile.",
-    en: "The line names several articles or pack sizes. Write one article per line.",
+    de: "Die Zeile nennt mehrere Artikel oder Verpackungen. Geben Sie nur einen Artikel pro Zeile an.",
+    en: "The line names several items or pack sizes. Enter one item per line.",
   },
   problem_severalNumbers: {
-    de: "Mehrere Zahlen könnten die Menge sein. Kopieren Sie die Kopfzeile mit, oder nur Artikel und Menge.",
+    de: "Mehrere Zahlen könnten die Menge sein. Kopieren Sie auch die Kopfzeile oder nur Artikel und Menge.",
     en: "Several numbers could be the quantity. Copy the header row too, or only article and quantity.",
   },
 } satisfies Messages;

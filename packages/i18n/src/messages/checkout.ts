@@ -48,8 +48,8 @@ export const checkout = {
   sendingMessage: { de: "Das dauert nur einen Moment.", en: "This only takes a moment." },
   unresolvedTitle: { de: "Noch keine Bestätigung", en: "No confirmation yet" },
   unresolvedMessage: {
-    de: "Wir wissen noch nicht, ob Ihre Bestellung angekommen ist. Die App sendet sie automatisch erneut, auch nach einem Neustart. Doppelt bestellt wird nichts.",
-    en: "We do not know yet whether your order arrived. The app sends it again automatically, also after a restart. Nothing is ordered twice.",
+    de: "Wir wissen noch nicht, ob Ihre Bestellung angekommen ist. Die App sendet sie automatisch erneut, auch nach einem Neustart. Es wird nichts doppelt bestellt.",
+    en: "We do not know yet whether your order arrived. The app sends it again automatically, even after a restart. Nothing is ordered twice.",
   },
   outcome_pending: {
     de: "Ihre Bestellung ist noch nicht bestätigt. Die App sendet sie automatisch erneut.",
@@ -82,10 +82,10 @@ export const checkout = {
 
   confirmationTitle: { de: "Ihre Bestellung", en: "Your order" },
   placedTitle: { de: "Vielen Dank für Ihre Bestellung", en: "Thank you for your order" },
-  placedMessage: { de: "Die Bestätigung geht an {{email}}.", en: "The confirmation goes to {{email}}." },
+  placedMessage: { de: "Wir senden eine Bestätigung an {{email}}.", en: "We are sending a confirmation to {{email}}." },
   paymentPendingTitle: { de: "Wir warten auf Ihre Zahlung", en: "Waiting for your payment" },
   paymentPendingMessage: {
-    de: "Bitte zahlen Sie bis {{time}} Uhr. Danach wird die Bestellung storniert, und die Positionen liegen wieder im Warenkorb.",
+    de: "Bitte zahlen Sie bis {{time}} Uhr. Danach wird die Bestellung storniert und die Positionen kommen zurück in den Warenkorb.",
     en: "Please pay by {{time}}. After that, the order is cancelled and its items return to the cart.",
   },
   paymentFailedTitle: { de: "Zahlung nicht abgeschlossen", en: "Payment not completed" },

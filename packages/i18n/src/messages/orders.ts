@@ -3,7 +3,7 @@ import type { Messages } from "../language";
 export const orders = {
   title: { de: "Bestellungen", en: "Orders" },
   order: { de: "Bestellung", en: "Order" },
-  orderOfDate: { de: "Bestellung vom {{date}}", en: "Order of {{date}}" },
+  orderOfDate: { de: "Bestellung vom {{date}}", en: "Order from {{date}}" },
   searchPlaceholder: { de: "Nummer, Referenz oder Artikel", en: "Number, reference or article" },
   status_pending_payment: { de: "Zahlung offen", en: "Payment pending" },
   status_received: { de: "Eingegangen", en: "Received" },
@@ -17,9 +17,8 @@ export const orders = {
   emptyTitle: { de: "Noch keine Bestellungen", en: "No orders yet" },
   emptyMessage: {
     de: "Hier verfolgen Sie alle Bestellungen Ihrer Firma.",
-    en: "This is where you follow all orders of your company.",
+    en: "Track all of your company’s orders here.",
   },
-  openCatalog: { de: "Zum Katalog", en: "Open catalog" },
   noMatchTitle: { de: "Keine passende Bestellung", en: "No matching order" },
   noMatchMessage: { de: "Ändern Sie die Suche oder den Status.", en: "Change the search or the status." },
   resetFilter: { de: "Alle Bestellungen anzeigen", en: "Show all orders" },
@@ -42,22 +41,5 @@ export const orders = {
   cancelledUnpaid: {
     de: "Die Zahlung wurde nicht abgeschlossen. Die Positionen wurden zurück in den Warenkorb gelegt.",
     en: "The payment was not completed. The items were returned to the cart.",
-  },
-  openCart: { de: "Zum Warenkorb", en: "Open cart" },
-  reorderAdded: {
-    de: {
-      one: "1 Position liegt zum aktuellen Preis im Warenkorb.",
-      other: "{{count}} Positionen liegen zu den aktuellen Preisen im Warenkorb.",
-    },
-    en: {
-      one: "1 item is in the cart at the current price.",
-      other: "{{count}} items are in the cart at current prices.",
-    },
-  },
-  reorderEmpty: { de: "Es wurde nichts in den Warenkorb gelegt.", en: "Nothing was added to the cart." },
-  reorderUnavailable: { de: "Ausgelassen, weil nicht mehr lieferbar", en: "Left out because discontinued" },
-  reorderOverLimit: {
-    de: "Ausgelassen, weil der Warenkorb nur {{limit}} Positionen fasst",
-    en: "Left out because the cart holds only {{limit}} items",
   },
 } satisfies Messages;

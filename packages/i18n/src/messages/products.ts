@@ -48,7 +48,7 @@ export const products = {
   spec_cutout: { de: "Einbauöffnung", en: "Cut-out" },
   spec_weight: { de: "Gewicht", en: "Weight" },
   spec_ambientTemperature: { de: "Umgebungstemperatur", en: "Ambient temperature" },
-  nextArrival: { de: "Nächster Zugang: {{day}}", en: "Next arrival: {{day}}" },
+  nextArrival: { de: "Nächster Wareneingang: {{day}}", en: "Next arrival: {{day}}" },
   netListPrice: { de: "Listenpreis netto", en: "Net list price" },
   netWithListPrice: { de: "netto · Listenpreis", en: "net · List price" },
   discontinuedMessage: {
@@ -61,7 +61,10 @@ export const products = {
   standardOption: { de: "Standard", en: "Standard" },
   alsoChanged: { de: "Für diese Auswahl angepasst: {{changes}}", en: "Adjusted for this choice: {{changes}}" },
   updatedAt: { de: "Katalog aktualisiert: {{time}}", en: "Catalog updated: {{time}}" },
-  updateFailed: { de: "Die letzte Aktualisierung ist fehlgeschlagen.", en: "The last update failed." },
+  updateFailed: {
+    de: "Die letzte Aktualisierung ist fehlgeschlagen. {{cause}}",
+    en: "The last update failed. {{cause}}",
+  },
   downloading: { de: "Katalog wird geladen", en: "Downloading the catalog" },
   downloadProgress: { de: "{{downloadedCount}} von {{totalCount}}", en: "{{downloadedCount}} of {{totalCount}}" },
   downloadFailed: { de: "Katalog noch nicht geladen", en: "Catalog not downloaded yet" },

@@ -13,7 +13,7 @@ export const scanner = {
   },
   batchHintTitle: { de: "Karton für Karton scannen", en: "Scan one carton after another" },
   batchHint: { de: "Jeder Treffer kommt auf Ihre Liste.", en: "Each match is added to your list." },
-  updatingCatalog: { de: "Katalog wird abgeglichen …", en: "Checking the latest catalog…" },
+  updatingCatalog: { de: "Katalog wird aktualisiert …", en: "Updating the catalog…" },
 
   undeterminedTitle: { de: "Etiketten scannen", en: "Scan labels" },
   undeterminedMessage: {
@@ -26,7 +26,7 @@ export const scanner = {
     en: "Luxkontor needs the camera only to read barcodes and QR codes.",
   },
   blockedMessage: {
-    de: "Erlauben Sie Luxkontor die Kamera in den Einstellungen, um Barcodes und QR-Codes zu lesen.",
+    de: "Erlauben Sie den Kamerazugriff in den Einstellungen, um Barcodes und QR-Codes zu scannen.",
     en: "To read barcodes and QR codes, allow Luxkontor to use the camera in the settings.",
   },
   unavailableTitle: { de: "Kamera nicht verfügbar", en: "Camera unavailable" },
@@ -37,7 +37,7 @@ export const scanner = {
   allowCamera: { de: "Kamera verwenden", en: "Use the camera" },
 
   codeLabel: { de: "Artikelnummer oder EAN", en: "Article number or EAN" },
-  codeHint: { de: "Auch mit einem Bluetooth-Scanner", en: "A Bluetooth scanner works here too" },
+  codeHint: { de: "Funktioniert auch mit Bluetooth-Scannern", en: "A Bluetooth scanner works here too" },
   findProduct: { de: "Produkt suchen", en: "Find product" },
   wrongCheckDigit: {
     de: "Die Prüfziffer stimmt nicht: Als EAN müsste die Nummer auf {{expected}} enden, nicht auf {{actual}}.",
@@ -50,7 +50,7 @@ export const scanner = {
     en: "This code is not in the catalog. Enter the number from the label.",
   },
   pendingMessage: {
-    de: "Keine Verbindung zum Server. Wir suchen den Code nach dem nächsten Abgleich erneut.",
+    de: "Keine Verbindung zum Server. Wir suchen den Code nach der nächsten Aktualisierung erneut.",
     en: "The server cannot be reached. We will look for this code again after the next sync.",
   },
   chooseVariant: { de: "Artikel auswählen", en: "Choose an item" },
@@ -80,7 +80,10 @@ export const scanner = {
   reviewTitle: { de: "Gescannte Artikel", en: "Scanned items" },
   emptyBatchTitle: { de: "Die Liste ist leer", en: "The list is empty" },
   continueScanning: { de: "Weiter scannen", en: "Continue scanning" },
-  removeLine: { de: "{{articleNo}} entfernen", en: "Remove {{articleNo}}" },
+  netTotal: {
+    de: { one: "{{count}} Artikel · Netto", other: "{{count}} Artikel · Netto" },
+    en: { one: "{{count}} item · Net", other: "{{count}} items · Net" },
+  },
   linesRemoved: {
     de: { one: "Artikel entfernt", other: "{{count}} Artikel entfernt" },
     en: { one: "Item removed", other: "{{count}} items removed" },
@@ -95,14 +98,14 @@ export const scanner = {
   },
   clearRecentScans: { de: "Verlauf löschen", en: "Clear history" },
   clearRecentMessage: {
-    de: "Alle Scans werden von diesem Gerät gelöscht, auch Codes, die noch auf den Abgleich warten.",
+    de: "Alle Scans werden von diesem Gerät gelöscht, auch Codes, deren Suche noch aussteht.",
     en: "All scans are deleted from this device, including codes that are waiting for a sync.",
   },
-  status_pending: { de: "Wartet auf Abgleich", en: "Waiting for sync" },
+  status_pending: { de: "Suche steht aus", en: "Waiting for sync" },
   status_unknown: { de: "Nicht im Katalog", en: "Not in the catalog" },
   status_foundLater: { de: "Jetzt gefunden", en: "Now found" },
   foundLater: {
-    de: { one: "Ein früherer Scan wurde gefunden", other: "{{count}} frühere Scans wurden gefunden" },
+    de: { one: "Treffer für einen früheren Scan", other: "Treffer für {{count}} frühere Scans" },
     en: { one: "An earlier scan was found", other: "{{count}} earlier scans were found" },
   },
 } satisfies Messages;

@@ -49,7 +49,7 @@ function LineControls({ line: { variant, quantity }, getStock, onChangeQuantity,
         <QuantityStepper key={variant.id} value={quantity} onChange={onChangeQuantity} />
         <LineAmount unitCents={variant.price.unitCents} quantity={quantity} />
       </XStack>
-      <XStack justifyContent="space-between" gap={12}>
+      <XStack justifyContent="space-between" gap={12} minHeight="touch">
         <YStack flex={1} paddingVertical={10}>
           {backorder.backorderQuantity > 0 ? (
             <BackorderLabel backorder={backorder} />
@@ -57,11 +57,13 @@ function LineControls({ line: { variant, quantity }, getStock, onChangeQuantity,
             <StockLabel stock={stock} isCompact />
           )}
         </YStack>
-        <Touchable onPress={onChangeVariant} style={{ justifyContent: "center", minHeight: 48, maxWidth: "50%" }}>
-          <Text variant="label" color="accent-text">
-            {t("cart.changeVariant")}
-          </Text>
-        </Touchable>
+        {variant.hasAlternatives && (
+          <Touchable onPress={onChangeVariant} style={{ justifyContent: "center", minHeight: 48, maxWidth: "50%" }}>
+            <Text variant="label" color="accent-text">
+              {t("cart.changeVariant")}
+            </Text>
+          </Touchable>
+        )}
       </XStack>
     </YStack>
   );

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
@@ -11,6 +13,7 @@ import {
 } from "../../../../tests/support/carts";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
+import { addToCart } from "../data/cartEdits";
 
 const CONFIRMATION_TITLE = "Thank you for your order";
 
@@ -61,6 +64,28 @@ describe("cart", () => {
 
     expect(await screen.findByRole("button", { name: "Remove DL-150-840-WH" })).toBeVisible();
     expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("3");
+  });
+
+  test("a product with one variant offers no variant change", async () => {
+    const { device } = await createDeviceWithCart({ "DL-150-830-WH": 3 });
+    await editLocalCatalog(device, "DELETE FROM variants WHERE article_no != 'DL-150-830-WH'");
+
+    await renderApp({ device, path: "cart" });
+
+    await screen.findByText("DL-150-830-WH");
+    expect(screen.queryByText("Change variant")).toBeNull();
+  });
+
+  test("a line that the server has skipped is reported until the user acknowledges it", async () => {
+    const { device } = await createDeviceWithCart();
+    await addToCart(device.context, [{ variantId: randomUUID(), quantity: 1 }]);
+    await device.context.runSync("cart");
+    await renderApp({ device, path: "cart" });
+    expect(await screen.findByText(/^1 item was not saved/)).toBeVisible();
+
+    await pressControl("Got it");
+
+    await waitFor(() => expect(screen.queryByText(/^1 item was not saved/)).toBeNull());
   });
 
   test("a discontinued line blocks checkout until it is removed", async () => {

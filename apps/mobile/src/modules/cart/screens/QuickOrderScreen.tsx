@@ -1,22 +1,22 @@
 import { useState } from "react";
 
-import { useOpenTab } from "../../../navigation/useAppNavigation";
 import { useDataMutation } from "../../../runtime/useDataMutation";
 import { useLocalQuery } from "../../../runtime/useLocalQuery";
 import { QuickOrderInput } from "../components/QuickOrderInput";
 import { QuickOrderResult } from "../components/QuickOrderResult";
+import { addToCart } from "../data/cartEdits";
 import { getRemainingText, type QuickOrderReview, readQuickOrderText, saveQuickOrderText } from "../data/quickOrder";
-import { useAddToCart } from "../hooks/useAddToCart";
+import { useAdditionReport } from "../hooks/useAdditionReport";
+import { useCartAddition } from "../hooks/useCartAddition";
 
 export function QuickOrderScreen() {
-  const openTab = useOpenTab();
   const savedText = useLocalQuery({
     key: ["quickOrderText"],
     topics: ["quickOrder"],
     readData: readQuickOrderText,
   }).data;
   const saveText = useDataMutation(saveQuickOrderText);
-  const addToCart = useAddToCart();
+  const { showAdditionToast, showAdditionInCart } = useAdditionReport();
   const [typedText, setTypedText] = useState<string>();
   const [review, setReview] = useState<QuickOrderReview | null>(null);
 
@@ -25,24 +25,25 @@ export function QuickOrderScreen() {
     saveText.mutate(text);
   }
 
-  function addMatches(confirmedReview: QuickOrderReview): void {
-    addToCart.mutate(confirmedReview.lines, {
-      onSuccess({ added }) {
-        const remainingText = getRemainingText(confirmedReview, added);
-        changeText(remainingText);
-        setReview(null);
-        if (remainingText === "") openTab("Cart");
-      },
-    });
-  }
+  const addition = useCartAddition(
+    (context, { lines }: QuickOrderReview) => addToCart(context, lines),
+    (result, confirmedReview) => {
+      const remainingText = getRemainingText(confirmedReview, result.added);
+      changeText(remainingText);
+      setReview(null);
+      if (remainingText === "") showAdditionInCart(result);
+      else showAdditionToast(result);
+    },
+  );
 
-  if (!review)
+  if (!review) {
     return <QuickOrderInput text={typedText ?? savedText ?? ""} onChangeText={changeText} onReviewed={setReview} />;
+  }
   return (
     <QuickOrderResult
       review={review}
-      isAdding={addToCart.isPending}
-      onAdd={() => addMatches(review)}
+      isAdding={addition.isPending}
+      onAdd={() => addition.mutate(review)}
       onEdit={() => setReview(null)}
     />
   );

@@ -15,8 +15,6 @@ import { getOrderTotals } from "../../orders/lib/getOrderTotals";
 import { getPaymentDeadline, isCancelledUnpaid } from "../../orders/lib/paymentState";
 import { TotalsCard } from "../../pricing/components/TotalsCard";
 
-const MAX_CONFIRMATION_WIDTH = 560;
-
 const APPEARANCES = {
   placed: { tone: "success", icon: Check },
   paymentPending: STATUS_APPEARANCE.pending_payment,
@@ -69,7 +67,7 @@ export function OrderConfirmation({ order }: { order: Order }) {
 
   return (
     <Screen footer={<ConfirmationActions order={order} />}>
-      <ScrollContent tabIndex={0} contentContainerStyle={{ gap: 12, maxWidth: MAX_CONFIRMATION_WIDTH }}>
+      <ScrollContent tabIndex={0} contentContainerStyle={{ gap: 12 }}>
         <YStack alignItems="center" gap={6} paddingBottom={8} aria-live="polite">
           <YStack padding={18} marginBottom={8} borderRadius="pill" backgroundColor={TONE_COLORS[tone].background}>
             <Icon icon={icon} color={TONE_COLORS[tone].color} size={36} />

@@ -40,14 +40,17 @@ async function checkOutCart(targetDevice, fields = {}) {
   return syncOutcome(targetDevice);
 }
 
+function getCheckoutError() {
+  return device.runtime.store.getState().syncStatuses.checkout?.error;
+}
+
 /** Submits the cart with a network fault that leaves the attempt pending, then reconnects. Returns the error. */
 async function checkOutCartWithFault(mode) {
   setNetworkModeAtCheckout(device, mode);
   await submitCheckout(device.context, await createConfirmation(device));
-  const getError = () => device.runtime.store.getState().syncStatuses.checkout?.error;
-  await waitUntil(() => Boolean(getError()));
+  await waitUntil(() => Boolean(getCheckoutError()));
   device.services.network.setMode("online");
-  return getError();
+  return getCheckoutError();
 }
 
 async function restartApp() {
@@ -124,6 +127,23 @@ describe("exactly one order is placed", () => {
 
     expect((await syncOutcome(device)).status).toBe("placed");
     expect(await fetchOrders(user)).toHaveLength(1);
+  });
+
+  test("after a 5xx response to a request that the server has processed", async () => {
+    const { network } = device.services;
+    const forwardRequest = network.fetch;
+    const errorResponses = [Response.json({ error: { code: "service_unavailable", message: "" } }, { status: 503 })];
+    network.fetch = async (url, init) => {
+      const response = await forwardRequest(url, init);
+      return url.endsWith("/checkout") ? (errorResponses.pop() ?? response) : response;
+    };
+    await restartApp();
+    await submitCheckout(device.context, await createConfirmation(device));
+    await waitUntil(() => getCheckoutError()?.status === 503);
+
+    const outcome = await syncOutcome(device);
+
+    expect((await fetchOrders(user)).map((order) => order.id)).toEqual([outcome.orderId]);
   });
 
   test("when the app is killed before it receives the response", async () => {

@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { CardList } from "../../../components/CardList";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { usePullToRefresh } from "../../../runtime/usePullToRefresh";
+import { CenteredColumn } from "../../cart/components/CenteredColumn";
 import { TotalsCard } from "../../pricing/components/TotalsCard";
 import { usePricedVariants } from "../../products/hooks/usePricedVariants";
 import type { Order } from "../data/orders";
@@ -44,38 +45,40 @@ export function OrderDetail({ order }: { order: Order }) {
         )
       }
     >
-      <CardList
-        {...refreshProps}
-        items={order.lines}
-        keyExtractor={(line) => line.variantId}
-        renderRow={(line) => (
-          <OrderLineRow
-            line={line}
-            thumbnailUrl={variants?.get(line.variantId)?.thumbnailUrl}
-            showsBackorder={!isClosed}
-          />
-        )}
-        ListHeaderComponent={
-          <YStack gap={12} paddingTop={8} paddingBottom={12}>
-            <XStack gap={12}>
-              <YStack flex={1}>
-                <Heading variant="subtitle">{getOrderTitle(order, translator)}</Heading>
-                {/* On a phone, the header shows the number. */}
-                {isTablet && <Text variant="code">{order.number}</Text>}
-              </YStack>
-              <OrderStatusBadge status={order.status} />
-            </XStack>
-            <PaymentNotice order={order} />
-            <OrderTimeline order={order} />
-          </YStack>
-        }
-        ListFooterComponent={
-          <YStack gap={12} paddingTop={12}>
-            <TotalsCard totals={getOrderTotals(order)} />
-            <OrderFacts order={order} />
-          </YStack>
-        }
-      />
+      <CenteredColumn>
+        <CardList
+          {...refreshProps}
+          items={order.lines}
+          keyExtractor={(line) => line.variantId}
+          renderRow={(line) => (
+            <OrderLineRow
+              line={line}
+              thumbnailUrl={variants?.get(line.variantId)?.thumbnailUrl}
+              showsBackorder={!isClosed}
+            />
+          )}
+          ListHeaderComponent={
+            <YStack gap={12} paddingTop={8} paddingBottom={12}>
+              <XStack gap={12}>
+                <YStack flex={1}>
+                  <Heading variant="subtitle">{getOrderTitle(order, translator)}</Heading>
+                  {/* On a phone, the header shows the number. */}
+                  {isTablet && <Text variant="code">{order.number}</Text>}
+                </YStack>
+                <OrderStatusBadge status={order.status} />
+              </XStack>
+              <PaymentNotice order={order} />
+              <OrderTimeline order={order} />
+            </YStack>
+          }
+          ListFooterComponent={
+            <YStack gap={12} paddingTop={12}>
+              <TotalsCard totals={getOrderTotals(order)} />
+              <OrderFacts order={order} />
+            </YStack>
+          }
+        />
+      </CenteredColumn>
     </Screen>
   );
 }

@@ -20,17 +20,13 @@ export function OrderLineRow({ line, thumbnailUrl, showsBackorder = true }: Orde
   return (
     <Touchable onPress={() => navigation.navigate("Product", { articleNo: line.articleNo })}>
       <XStack gap={12} paddingHorizontal={14} paddingVertical={10}>
-        <ProductThumbnail url={thumbnailUrl} size={44} />
+        <ProductThumbnail url={thumbnailUrl} size={56} />
         <YStack flex={1} gap={1}>
-          <XStack alignItems="flex-start" gap={8}>
-            <Text flex={1}>{`${formatNumber(line.quantity)} × ${line.name}`}</Text>
-            <Text>{formatMoney(unitCents * line.quantity)}</Text>
-          </XStack>
+          <Text>{`${formatNumber(line.quantity)} × ${line.name}`}</Text>
+          <Text variant="code">{line.articleNo}</Text>
           <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8}>
-            <Text variant="code">{line.articleNo}</Text>
-            {line.quantity > 1 && (
-              <Text variant="caption">{t("common.unitPrice", { price: formatMoney(unitCents) })}</Text>
-            )}
+            <Text variant="caption">{t("common.unitPrice", { price: formatMoney(unitCents) })}</Text>
+            <Text variant="strong">{formatMoney(unitCents * line.quantity)}</Text>
           </XStack>
           {showsBackorder && line.backorderQuantity > 0 && <BackorderLabel backorder={line} />}
         </YStack>

@@ -2,13 +2,11 @@ import { useTranslation } from "@luxkontor/i18n";
 import { Button, EmptyState, ListSkeleton, Notice, ScrollContent, YStack } from "@luxkontor/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import Package from "lucide-react-native/icons/package";
 import PackageSearch from "lucide-react-native/icons/package-search";
 
 import { CardList } from "../../../components/CardList";
 import { ErrorState } from "../../../components/ErrorState";
 import { FirstSyncBoundary } from "../../../components/FirstSyncBoundary";
-import { useOpenTab } from "../../../navigation/useAppNavigation";
 import { usePullToRefresh } from "../../../runtime/usePullToRefresh";
 import { useIsOnline } from "../../../runtime/useRuntime";
 import type { Order } from "../data/orders";
@@ -16,32 +14,13 @@ import { OrderRow } from "./OrderRow";
 
 interface OrderListProps {
   ordersQuery: UseQueryResult<Order[]>;
-  isFiltered: boolean;
   selectedOrderId: string | undefined;
   onSelect: (orderId: string) => void;
   onEndReached: () => void;
   onResetFilter: () => void;
 }
 
-function EmptyOrderList({ isFiltered, onResetFilter }: Pick<OrderListProps, "isFiltered" | "onResetFilter">) {
-  const { t } = useTranslation();
-  const openTab = useOpenTab();
-
-  if (isFiltered) {
-    return (
-      <EmptyState icon={PackageSearch} title={t("orders.noMatchTitle")} message={t("orders.noMatchMessage")}>
-        <Button variant="secondary" label={t("orders.resetFilter")} onPress={onResetFilter} />
-      </EmptyState>
-    );
-  }
-  return (
-    <EmptyState icon={Package} title={t("orders.emptyTitle")} message={t("orders.emptyMessage")}>
-      <Button label={t("orders.openCatalog")} onPress={() => openTab("Catalog")} />
-    </EmptyState>
-  );
-}
-
-export function OrderList({ ordersQuery, selectedOrderId, onSelect, onEndReached, ...filterProps }: OrderListProps) {
+export function OrderList({ ordersQuery, selectedOrderId, onSelect, onEndReached, onResetFilter }: OrderListProps) {
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh(["orders"]);
   const isOnline = useIsOnline();
@@ -77,7 +56,9 @@ export function OrderList({ ordersQuery, selectedOrderId, onSelect, onEndReached
       }
       ListEmptyComponent={
         <FirstSyncBoundary topic="orders">
-          <EmptyOrderList {...filterProps} />
+          <EmptyState icon={PackageSearch} title={t("orders.noMatchTitle")} message={t("orders.noMatchMessage")}>
+            <Button variant="secondary" label={t("orders.resetFilter")} onPress={onResetFilter} />
+          </EmptyState>
         </FirstSyncBoundary>
       }
     />

@@ -1,4 +1,4 @@
-import { useTranslation } from "@luxkontor/i18n";
+import { capitalizeText, useTranslation } from "@luxkontor/i18n";
 import { Card, Icon, Text, XStack, YStack } from "@luxkontor/ui";
 import Check from "lucide-react-native/icons/check";
 
@@ -42,7 +42,7 @@ export function OrderTimeline({ order }: { order: Order }) {
               <Text variant={step.at ? "strong" : undefined} color={step.at ? "text" : "text-muted"}>
                 {t(getStepLabelKey(step, order))}
               </Text>
-              {step.at !== null && <Text variant="caption">{formatDayAndTime(step.at)}</Text>}
+              {step.at !== null && <Text variant="caption">{capitalizeText(formatDayAndTime(step.at))}</Text>}
               {step.status === "shipped" && order.tracking && <TrackingDetails tracking={order.tracking} />}
             </YStack>
           </XStack>

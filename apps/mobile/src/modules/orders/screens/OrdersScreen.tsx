@@ -4,6 +4,7 @@ import { useState } from "react";
 
 import type { ScreenProps } from "../../../navigation/routes";
 import { useCurrentUser } from "../../auth/hooks/useCurrentUser";
+import { EmptyOrderHistory } from "../components/EmptyOrderHistory";
 import { OrderList } from "../components/OrderList";
 import { OrderPane } from "../components/OrderPane";
 import { OrderStatusFilter } from "../components/OrderStatusFilter";
@@ -22,6 +23,7 @@ export function OrdersScreen({ navigation }: ScreenProps<"Orders">) {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [pressedOrderId, setPressedOrderId] = useState<string>();
   const ordersQuery = useOrders({ searchText, status, limit });
+  const isHistoryEmpty = useOrders({ limit: 1 }).data?.length === 0;
   const selectedOrderId = isTablet ? (pressedOrderId ?? ordersQuery.data?.[0]?.id) : undefined;
 
   function selectOrder(orderId: string): void {
@@ -39,6 +41,7 @@ export function OrdersScreen({ navigation }: ScreenProps<"Orders">) {
   }
 
   if (!user) return <SignInPrompt />;
+  if (isHistoryEmpty) return <EmptyOrderHistory />;
   return (
     <SplitView
       list={
@@ -49,7 +52,6 @@ export function OrdersScreen({ navigation }: ScreenProps<"Orders">) {
           <OrderStatusFilter value={status} onChange={setStatus} />
           <OrderList
             ordersQuery={ordersQuery}
-            isFiltered={searchText !== "" || status !== undefined}
             selectedOrderId={selectedOrderId}
             onSelect={selectOrder}
             onEndReached={loadNextPage}

@@ -53,7 +53,7 @@ export function CatalogSyncStatus() {
         {error !== null && isOnline && (
           <>
             <Text variant="caption" color="warning" textAlign="center">
-              {t("products.updateFailed")}
+              {t("products.updateFailed", { cause: t(getErrorMessageKey(error)) })}
             </Text>
             {retryButton}
           </>

@@ -19,13 +19,16 @@ export interface PricedVariant {
   colorTemperature: number | null;
   ipRating: string | null;
   isActive: boolean;
+  /** True when the product has another variant that can be ordered. */
+  hasAlternatives: boolean;
   successorArticleNo: string | null;
   price: Price;
 }
 
-interface VariantRow extends Omit<PricedVariant, "attributes" | "isActive" | "price"> {
+interface VariantRow extends Omit<PricedVariant, "attributes" | "isActive" | "hasAlternatives" | "price"> {
   attributesJson: string;
   isActive: number;
+  hasAlternatives: number;
   listPriceCents: number;
   priceDeltaCents: number;
   customerPriceCents: number | null;
@@ -37,18 +40,23 @@ const SELECT_VARIANTS = `
          name_en AS nameEn, thumbnail_url AS thumbnailUrl, attributes_json AS attributesJson, wattage,
          color_temperature AS colorTemperature, ip_rating AS ipRating, is_active AS isActive,
          successor_article_no AS successorArticleNo, list_price_cents AS listPriceCents,
-         price_delta_cents AS priceDeltaCents, net_price_cents AS customerPriceCents, valid_until AS validUntil
+         price_delta_cents AS priceDeltaCents, net_price_cents AS customerPriceCents, valid_until AS validUntil,
+         EXISTS (
+           SELECT 1 FROM variants AS other
+           WHERE other.product_id = variants.product_id AND other.id != variants.id AND other.is_active
+         ) AS hasAlternatives
   FROM variants
   JOIN products ON products.id = product_id
   LEFT JOIN customer_prices ON owner_id = ? AND customer_prices.article_no = variants.article_no
   WHERE variants.id IN (SELECT value FROM json_each(?))`;
 
 function convertRow(row: VariantRow, today: string): PricedVariant {
-  const { attributesJson, isActive, listPriceCents, priceDeltaCents, customerPriceCents, validUntil, ...fields } = row;
+  const { attributesJson, listPriceCents, priceDeltaCents, customerPriceCents, validUntil, ...fields } = row;
   return {
     ...fields,
     attributes: JSON.parse(attributesJson) as VariantAttributes,
-    isActive: isActive === 1,
+    isActive: row.isActive === 1,
+    hasAlternatives: row.hasAlternatives === 1,
     price: calculatePrice({ listPriceCents, priceDeltaCents, customerPriceCents, validUntil }, today),
   };
 }

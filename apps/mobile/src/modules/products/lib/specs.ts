@@ -32,7 +32,7 @@ const DEFAULT_UNITS = new Map(
   }),
 );
 const SPEC_ORDER = [...DEFAULT_UNITS.keys()];
-const ATTRIBUTE_ORDER = ["color", "beamAngle", "colorTemperature", ...SPEC_ORDER];
+const ATTRIBUTE_ORDER = ["color", "colorTemperature", "beamAngle", ...SPEC_ORDER];
 
 /** Unknown keys follow the known ones, alphabetically. */
 function sortKeys(keys: string[], knownKeys: string[]): string[] {

@@ -35,7 +35,7 @@ export function formatAttributeValue(
   return unit === "°" ? `${text}°` : `${text}\u00a0${unit}`;
 }
 
-/** Returns, for example, "Weiß · 36° · 3000 K". */
+/** Returns, for example, "Weiß · 3000 K · 36°". */
 export function describeAttributes(attributes: VariantAttributes, translator: Translator): string {
   return sortAttributeKeys(Object.keys(attributes))
     .slice(0, MAX_DESCRIBED_ATTRIBUTE_COUNT)

@@ -39,7 +39,7 @@ export function BatchLineList({ lines, onChange }: BatchLineListProps) {
                   <IconButton
                     icon={Trash}
                     color="text-muted"
-                    label={t("scanner.removeLine", { articleNo: variant.articleNo })}
+                    label={t("cart.removeArticle", { articleNo: variant.articleNo })}
                     onPress={() => removeLines([{ variantId, quantity }])}
                   />
                 </YStack>

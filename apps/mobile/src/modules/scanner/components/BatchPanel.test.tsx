@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
-import { DISCONTINUED_DOWNLIGHT, DOWNLIGHT, PANEL } from "../../../../../../dev/testing/seedValues";
+import { DISCONTINUED_DOWNLIGHT, DOWNLIGHT, EPREL_BULB, PANEL } from "../../../../../../dev/testing/seedValues";
 import { createProduct, storeCatalog } from "../../../../tests/support/catalogFactory";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { CODE_FIELD_LABEL, findHeading, scanCode, waitUntilOutOfView } from "../../../../tests/support/scanning";
@@ -14,15 +14,19 @@ async function renderBatchMode(options = {}) {
   return device;
 }
 
-test("a hit shows its price and stock, and the stepper changes the total", async () => {
+test("a hit shows its price, and the stepper changes the total", async () => {
   await scanCode(await renderBatchMode({ user: await server.createUser() }), DOWNLIGHT.ean);
 
   await pressControl("Increase quantity");
 
   expect(await screen.findByText("Review 1 item · €160.00")).toBeVisible();
   expect(screen.getByText("Your price")).toBeVisible();
-  // Other tests order this article from the shared server.
-  expect(await screen.findByText(/\d+ in stock|Out of stock/)).toBeVisible();
+});
+
+test("a hit shows its stock", async () => {
+  await scanCode(await renderBatchMode(), EPREL_BULB.ean);
+
+  expect(await screen.findByText("2,400 in stock")).toBeVisible();
 });
 
 test("undo reverts only the last scan", async () => {

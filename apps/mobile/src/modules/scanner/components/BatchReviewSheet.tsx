@@ -33,7 +33,7 @@ export function BatchReviewSheet({ target, onClose }: { target: BatchTarget; onC
   const footer = activeLines.length > 0 && (
     <>
       <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8} marginBottom={4}>
-        <Text color="text-muted">{`${t("common.itemCount", { count: activeLines.length })} · ${t("common.net")}`}</Text>
+        <Text color="text-muted">{t("scanner.netTotal", { count: activeLines.length })}</Text>
         <Text variant="subtitle">{formatMoney(netCents)}</Text>
       </XStack>
       {target ? (

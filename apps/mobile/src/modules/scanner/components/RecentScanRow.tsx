@@ -1,4 +1,4 @@
-import { useTranslation } from "@luxkontor/i18n";
+import { capitalizeText, useTranslation } from "@luxkontor/i18n";
 import { Badge, Icon, Text, Touchable, XStack, YStack } from "@luxkontor/ui";
 import Barcode from "lucide-react-native/icons/barcode";
 
@@ -37,7 +37,7 @@ export function RecentScanRow({ scan, onPress }: { scan: RecentScan; onPress: ()
             </Text>
           )}
           <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8} rowGap={4}>
-            <Text variant="caption">{formatDayAndTime(scan.scannedAt)}</Text>
+            <Text variant="caption">{capitalizeText(formatDayAndTime(scan.scannedAt))}</Text>
             {match && match.quantity > 1 && (
               <Badge tone="info" label={t("scanner.carton", { quantity: match.quantity })} />
             )}

@@ -5,8 +5,10 @@ import Package from "lucide-react-native/icons/package";
 import { useEffect, useState } from "react";
 
 import type { ProjectTarget } from "../../../../navigation/routes";
+import { addToCart } from "../../../cart/data/cartEdits";
 import type { CartLine } from "../../../cart/data/cartLines";
-import { useAddToCart } from "../../../cart/hooks/useAddToCart";
+import { useAdditionReport } from "../../../cart/hooks/useAdditionReport";
+import { useCartAddition } from "../../../cart/hooks/useCartAddition";
 import { QuantityStepper } from "../../../pricing/components/QuantityStepper";
 import { MAX_QUANTITY } from "../../../pricing/lib/limits";
 import { AddToProjectSheet } from "../../../projects/components/AddToProjectSheet";
@@ -54,7 +56,7 @@ function TargetButton({ target, line }: { target: ProjectTarget; line: CartLine 
 
 function ProjectAndCartButtons({ line }: { line: CartLine }) {
   const { t } = useTranslation();
-  const addToCart = useAddToCart();
+  const addition = useCartAddition(addToCart, useAdditionReport().showAdditionToast);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
   return (
@@ -68,7 +70,7 @@ function ProjectAndCartButtons({ line }: { line: CartLine }) {
       <Button
         isCompact
         label={t("catalog.addToCart")}
-        onPress={() => addToCart.mutate([line])}
+        onPress={() => addition.mutate([line])}
         style={PRIMARY_BUTTON_STYLE}
       />
       {isSheetOpen && <AddToProjectSheet lines={[line]} onAdded={closeSheet} onClose={closeSheet} />}
