@@ -71,11 +71,11 @@ export const cart = {
     en: "Its name and price follow with the next catalog update.",
   },
   backorder: {
-    de: "Nachlieferung: {{quantity}}\u00a0Stück, Termin\u00a0offen",
+    de: "{{quantity}} × Nachlieferung, Termin\u00a0offen",
     en: "{{quantity}} on backorder, no date yet",
   },
   backorderWithDate: {
-    de: "Nachlieferung: {{quantity}}\u00a0Stück ab\u00a0{{day}}",
+    de: "{{quantity}} × Nachlieferung ab\u00a0{{day}}",
     en: "{{quantity}} on backorder, due\u00a0{{day}}",
   },
   grossTotal: { de: "Gesamt inkl. MwSt.", en: "Total incl. VAT" },

@@ -1,6 +1,7 @@
 import { useTranslation } from "@luxkontor/i18n";
 import { IconButton, Text, Touchable, XStack, YStack } from "@luxkontor/ui";
 import Trash from "lucide-react-native/icons/trash";
+import { useWindowDimensions } from "react-native";
 
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { LineAmount } from "../../pricing/components/LineAmount";
@@ -13,6 +14,9 @@ import { isOrderable, type OrderableCartLine, type PricedCartLine } from "../dat
 import { calculateBackorder } from "../lib/backorders";
 import { BackorderLabel } from "./BackorderLabel";
 import { SuccessorButton } from "./SuccessorButton";
+
+/** At the default font size. */
+const MIN_STOCK_WIDTH = 120;
 
 interface LineControlsProps {
   line: OrderableCartLine;
@@ -41,6 +45,7 @@ function UnknownVariantSummary({ quantity }: { quantity: number }) {
 
 function LineControls({ line: { variant, quantity }, getStock, onChangeQuantity, onChangeVariant }: LineControlsProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const stock = getStock(variant.articleNo);
   const backorder = calculateBackorder(quantity, stock);
   return (
@@ -49,8 +54,14 @@ function LineControls({ line: { variant, quantity }, getStock, onChangeQuantity,
         <QuantityStepper key={variant.id} value={quantity} onChange={onChangeQuantity} />
         <LineAmount unitCents={variant.price.unitCents} quantity={quantity} />
       </XStack>
-      <XStack justifyContent="space-between" gap={12} minHeight="touch">
-        <YStack flex={1} paddingVertical={10}>
+      <XStack flexWrap="wrap" justifyContent="space-between" columnGap={12}>
+        <YStack
+          flexGrow={1}
+          flexShrink={1}
+          flexBasis={MIN_STOCK_WIDTH * fontScale}
+          justifyContent="center"
+          minHeight="touch"
+        >
           {backorder.backorderQuantity > 0 ? (
             <BackorderLabel backorder={backorder} />
           ) : (
@@ -58,7 +69,7 @@ function LineControls({ line: { variant, quantity }, getStock, onChangeQuantity,
           )}
         </YStack>
         {variant.hasAlternatives && (
-          <Touchable onPress={onChangeVariant} style={{ justifyContent: "center", minHeight: 48, maxWidth: "50%" }}>
+          <Touchable onPress={onChangeVariant} style={{ justifyContent: "center", minHeight: 48 }}>
             <Text variant="label" color="accent-text">
               {t("cart.changeVariant")}
             </Text>

@@ -13,7 +13,7 @@ export function EmptyCart() {
   const user = useCurrentUser();
   return (
     <EmptyState icon={ShoppingCart} title={t("cart.emptyTitle")} message={t("cart.emptyMessage")}>
-      <Button label={t("orders.openCatalog")} onPress={() => openTab("Catalog")} />
+      <Button label={t("cart.openCatalog")} onPress={() => openTab("Catalog")} />
       <Button
         variant="secondary"
         icon={ClipboardPaste}

@@ -27,7 +27,10 @@ function MatchRow({ line: { variant, quantity, sources } }: { line: QuickOrderLi
   const { formatMoney, formatNumber } = translator;
   return (
     <YStack gap={6} paddingHorizontal={14} paddingVertical={12}>
-      <VariantSummary variant={variant} trailing={<Text variant="heading">{`${formatNumber(quantity)} ×`}</Text>} />
+      <VariantSummary
+        variant={variant}
+        trailing={<Text variant="heading" maxFontSizeMultiplier={1.2}>{`${formatNumber(quantity)} ×`}</Text>}
+      />
       <XStack alignItems="flex-start" gap={12}>
         <Text variant="caption" flex={1}>
           {sources.map((source) => describeSource(source, translator)).join(" + ")}

@@ -22,12 +22,12 @@ function describeLine(line: DraftLine | null, { t, formatMoney, formatNumber }: 
 function Comparison({ oldText, newText }: { oldText: string; newText: string }) {
   const { t } = useTranslation();
   return (
-    <XStack alignItems="flex-start" gap={12} marginTop={8}>
-      <YStack flex={1}>
+    <XStack flexWrap="wrap" alignItems="flex-start" gap={12} marginTop={8}>
+      <YStack flexGrow={1} minWidth="45%" maxWidth="100%">
         <Text variant="caption">{t("checkout.before")}</Text>
         <Text color="text-muted">{oldText}</Text>
       </YStack>
-      <YStack flex={1}>
+      <YStack flexGrow={1} minWidth="45%" maxWidth="100%">
         <Text variant="caption">{t("checkout.now")}</Text>
         <Text variant="strong">{newText}</Text>
       </YStack>

@@ -78,7 +78,7 @@ export function OrderConfirmation({ order }: { order: Order }) {
           <Text fontFamily="mono" userSelect="text">
             {order.number}
           </Text>
-          <Text color="text-muted" textAlign="center">
+          <Text color="text-muted" textAlign="center" maxWidth="100%">
             {t(`checkout.${state}Message`, { email, time: formatTime(getPaymentDeadline(order)) })}
           </Text>
         </YStack>

@@ -1,5 +1,5 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Heading, Screen, Text, useIsTablet, XStack, YStack } from "@luxkontor/ui";
+import { Heading, Screen, Text, useIsTablet, YStack } from "@luxkontor/ui";
 import { useEffect } from "react";
 
 import { CardList } from "../../../components/CardList";
@@ -14,12 +14,12 @@ import { getOrderTitle } from "../lib/getOrderTitle";
 import { getOrderTotals } from "../lib/getOrderTotals";
 import { OrderFacts } from "./OrderFacts";
 import { OrderLineRow } from "./OrderLineRow";
-import { OrderStatusBadge } from "./OrderStatusBadge";
 import { OrderTimeline } from "./OrderTimeline";
 import { PayButton } from "./PayButton";
 import { PaymentNotice } from "./PaymentNotice";
 import { ReorderButton } from "./ReorderButton";
 import { ShareOrderButton } from "./ShareOrderButton";
+import { TitleWithStatus } from "./TitleWithStatus";
 
 export function OrderDetail({ order }: { order: Order }) {
   const translator = useTranslation();
@@ -59,14 +59,11 @@ export function OrderDetail({ order }: { order: Order }) {
           )}
           ListHeaderComponent={
             <YStack gap={12} paddingTop={8} paddingBottom={12}>
-              <XStack gap={12}>
-                <YStack flex={1}>
-                  <Heading variant="subtitle">{getOrderTitle(order, translator)}</Heading>
-                  {/* On a phone, the header shows the number. */}
-                  {isTablet && <Text variant="code">{order.number}</Text>}
-                </YStack>
-                <OrderStatusBadge status={order.status} />
-              </XStack>
+              <TitleWithStatus status={order.status}>
+                <Heading variant="subtitle">{getOrderTitle(order, translator)}</Heading>
+                {/* On a phone, the header shows the number. */}
+                {isTablet && <Text variant="code">{order.number}</Text>}
+              </TitleWithStatus>
               <PaymentNotice order={order} />
               <OrderTimeline order={order} />
             </YStack>

@@ -5,7 +5,7 @@ import { parseMoney } from "../../pricing/lib/money";
 import type { Order, OrderStatus } from "../data/orders";
 import { getOrderTitle } from "../lib/getOrderTitle";
 import { FULFILMENT_STATUSES } from "../lib/timelineSteps";
-import { OrderStatusBadge } from "./OrderStatusBadge";
+import { TitleWithStatus } from "./TitleWithStatus";
 
 interface OrderRowProps {
   order: Order;
@@ -44,12 +44,11 @@ export function OrderRow({ order, onPress, isSelected, showsDate }: OrderRowProp
         backgroundColor={isSelected ? "accent-surface" : "transparent"}
       >
         <YStack>
-          <XStack alignItems="flex-start" gap={8}>
-            <Text variant="strong" flex={1} numberOfLines={2}>
+          <TitleWithStatus status={order.status}>
+            <Text variant="strong" numberOfLines={2}>
               {getOrderTitle(order, translator)}
             </Text>
-            <OrderStatusBadge status={order.status} />
-          </XStack>
+          </TitleWithStatus>
           <Text variant="code">{`${order.number} · ${formatMoney(parseMoney(order.gross))}`}</Text>
           {showsDate && (
             <Text variant="caption">{`${t("common.itemCount", { count: order.lines.length })} · ${formatDay(order.createdAt)}`}</Text>

@@ -1,5 +1,5 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Button, EmptyState } from "@luxkontor/ui";
+import { Button, EmptyState, ScrollContent } from "@luxkontor/ui";
 import Package from "lucide-react-native/icons/package";
 
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
@@ -8,8 +8,10 @@ export function SignInPrompt() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <EmptyState icon={Package} title={t("orders.signInTitle")} message={t("orders.signInMessage")}>
-      <Button label={t("common.signIn")} onPress={() => navigation.navigate("SignIn", { reason: "order" })} />
-    </EmptyState>
+    <ScrollContent>
+      <EmptyState icon={Package} title={t("orders.signInTitle")} message={t("orders.signInMessage")}>
+        <Button label={t("common.signIn")} onPress={() => navigation.navigate("SignIn", { reason: "order" })} />
+      </EmptyState>
+    </ScrollContent>
   );
 }

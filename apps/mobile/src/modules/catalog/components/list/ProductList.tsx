@@ -2,7 +2,8 @@ import { useTranslation } from "@luxkontor/i18n";
 import { ListSkeleton, Notice, Text, YStack } from "@luxkontor/ui";
 import type { FlashListRef } from "@shopify/flash-list";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { CardList } from "../../../../components/CardList";
 import { ErrorState } from "../../../../components/ErrorState";
@@ -16,6 +17,9 @@ import { SEARCH_PAGE_SIZE } from "../../data/searchCatalog";
 import type { CatalogSearch } from "../../hooks/useCatalogSearch";
 import { EmptyProductList } from "./EmptyProductList";
 import { ProductRow } from "./ProductRow";
+
+/** The list width, at the default font size, from which stock and price fit beside the image. */
+const MIN_WIDE_LIST_WIDTH = 370;
 
 export interface ProductListProps {
   search: CatalogSearch;
@@ -56,6 +60,8 @@ export function ProductList({ search, selectedProductId, onSelect }: ProductList
   const getStock = usePagedStock(listArticleNosByPage(variants));
   const refreshProps = usePullToRefresh(["catalog", "prices"]);
   const listRef = useRef<FlashListRef<PricedVariant>>(null);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [listWidth, setListWidth] = useState(windowWidth);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [criteria]);
 
@@ -66,12 +72,14 @@ export function ProductList({ search, selectedProductId, onSelect }: ProductList
     <CardList
       {...refreshProps}
       ref={listRef}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setListWidth(layout.width)}
       items={variants}
       keyExtractor={(variant) => variant.productId}
       renderRow={(variant) => (
         <ProductRow
           variant={variant}
           stock={getStock(variant.articleNo)}
+          isNarrow={listWidth < MIN_WIDE_LIST_WIDTH * fontScale}
           isSelected={variant.productId === selectedProductId}
           onPress={() => onSelect(variant)}
         />

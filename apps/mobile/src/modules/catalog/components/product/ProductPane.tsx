@@ -16,14 +16,16 @@ function ProductNotFound({ articleNo }: { articleNo: string }) {
   const openTab = useOpenTab();
   const { refreshing, onRefresh } = usePullToRefresh(["catalog", "prices"]);
   return (
-    <EmptyState
-      icon={PackageSearch}
-      title={t("catalog.notFoundTitle")}
-      message={t("catalog.notFoundMessage", { articleNo })}
-    >
-      <Button label={t("catalog.openCatalog")} onPress={() => openTab("Catalog")} />
-      <Button variant="secondary" label={t("catalog.updateCatalog")} isLoading={refreshing} onPress={onRefresh} />
-    </EmptyState>
+    <ScrollContent>
+      <EmptyState
+        icon={PackageSearch}
+        title={t("catalog.notFoundTitle")}
+        message={t("catalog.notFoundMessage", { articleNo })}
+      >
+        <Button label={t("catalog.openCatalog")} onPress={() => openTab("Catalog")} />
+        <Button variant="secondary" label={t("catalog.updateCatalog")} isLoading={refreshing} onPress={onRefresh} />
+      </EmptyState>
+    </ScrollContent>
   );
 }
 
