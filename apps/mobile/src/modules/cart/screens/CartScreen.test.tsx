@@ -30,7 +30,7 @@ describe("cart", () => {
 
     await enterText("Quantity", "10");
 
-    expect(await screen.findByText("€952.00")).toBeVisible();
+    await waitFor(() => expect(screen.getByText("Total incl. VAT").parent).toHaveTextContent(/€952\.00$/));
     expect(screen.getByText("You need a connection to order. Your cart is saved.")).toBeVisible();
     expect(screen.getByRole("button", { name: "Checkout" })).toBeDisabled();
   });

@@ -172,6 +172,12 @@ describe("in an imported catalog", () => {
     expect(await readFilterOptions(context)).toEqual({ colorTemperatures: [], ipRatings: ["IP20", "IP65"] });
   });
 
+  test("a filter option keeps the X of a rating that is untested against solids", async () => {
+    await storeCatalog(context, [createRatedProduct("IPX4")]);
+
+    expect((await readFilterOptions(context)).ipRatings).toEqual(["IPX4"]);
+  });
+
   test("a category includes its subcategories, and the counts cover all categories", async () => {
     await storeCatalog(
       context,

@@ -40,7 +40,8 @@ export async function searchCatalog(context: DataContext, request: SearchRequest
 /** Returns the values that occur among the orderable variants, in ascending order. */
 export async function readFilterOptions({ database }: DataContext): Promise<FilterOptions> {
   const rows = await database.selectRows<{ colorTemperature: number | null; ipRating: string | null }>(
-    `SELECT DISTINCT color_temperature AS colorTemperature, 'IP' || ip_solids || ip_water AS ipRating
+    `SELECT DISTINCT color_temperature AS colorTemperature,
+                     'IP' || iif(ip_solids = 0, 'X', ip_solids) || ip_water AS ipRating
      FROM variant_search WHERE is_active ORDER BY colorTemperature`,
   );
   return {

@@ -97,6 +97,20 @@ test("a first launch without network explains itself and downloads the catalog o
   expect(await screen.findByText("287 products · Net prices")).toBeVisible();
 });
 
+test("a failed catalog update names its cause", async () => {
+  const device = await createTestDevice(server);
+  const { network } = device.services;
+  const forwardRequest = network.fetch;
+  network.fetch = async (url, init) =>
+    url.includes("/catalog?")
+      ? Response.json({ error: { code: "too_many_attempts", message: "" } }, { status: 429 })
+      : forwardRequest(url, init);
+
+  await renderApp({ device });
+
+  expect(await screen.findByText(/^The last update failed\. Too many attempts/)).toBeVisible();
+});
+
 test("a hanging connection does not block the search", async () => {
   const device = await createTestDevice(server);
   device.services.network.setMode("hanging");

@@ -20,13 +20,15 @@ export function OrderLineRow({ line, thumbnailUrl, showsBackorder = true }: Orde
   return (
     <Touchable onPress={() => navigation.navigate("Product", { articleNo: line.articleNo })}>
       <XStack gap={12} paddingHorizontal={14} paddingVertical={10}>
-        <ProductThumbnail url={thumbnailUrl} size={56} />
+        <ProductThumbnail url={thumbnailUrl} size={48} />
         <YStack flex={1} gap={1}>
           <Text>{`${formatNumber(line.quantity)} × ${line.name}`}</Text>
           <Text variant="code">{line.articleNo}</Text>
-          <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8}>
+          <XStack flexWrap="wrap" columnGap={8}>
             <Text variant="caption">{t("common.unitPrice", { price: formatMoney(unitCents) })}</Text>
-            <Text variant="strong">{formatMoney(unitCents * line.quantity)}</Text>
+            <Text variant="strong" marginLeft="auto">
+              {formatMoney(unitCents * line.quantity)}
+            </Text>
           </XStack>
           {showsBackorder && line.backorderQuantity > 0 && <BackorderLabel backorder={line} />}
         </YStack>

@@ -36,6 +36,7 @@ export function OrderList({ ordersQuery, selectedOrderId, onSelect, onEndReached
   return (
     <CardList
       {...refreshProps}
+      testID="orderList"
       items={ordersQuery.data}
       keyExtractor={(order) => order.id}
       renderRow={(order) => (

@@ -115,8 +115,8 @@ test("the end of the list loads the next page", async () => {
   await renderApp({ device, path: "orders" });
 
   for (let offset = 0; offset < 10_000 && !screen.queryByText("Job 0"); offset += 500) {
-    const [row] = await screen.findAllByText(/^Job \d+$/);
-    await fireEvent.scroll(row, { nativeEvent: { contentOffset: { x: 0, y: offset } } });
+    await screen.findAllByText(/^Job \d+$/);
+    await fireEvent.scroll(screen.getByTestId("orderList"), { nativeEvent: { contentOffset: { x: 0, y: offset } } });
   }
 
   expect(await screen.findByText("Job 0")).toBeVisible();
