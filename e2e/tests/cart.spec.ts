@@ -14,5 +14,6 @@ test("a toast moves above the footer of the screen that is opened", async ({ app
 
   await app.pressControl(/back$/, "link");
 
+  // The margin of the toast, its border and inset, and the top padding of the footer.
   await expect.poll(measureGapToTotal).toBe(23);
 });
