@@ -87,7 +87,7 @@ async def seed_projects(session: AsyncSession, owner: User) -> None:
         )
         with time_machine.travel(get_current_time() - template.time_since_last_edit):
             events = _create_events(_list_history_entries(project))
-            change = ProjectChangeRequest(change_id=uuid4(), base_revision=0, project=project, events=events)
+            change = ProjectChangeRequest(change_id="seed", base_revision=0, project=project, events=events)
             await apply_project_change(session, owner.id, change)
 
 

@@ -448,7 +448,7 @@ def upgrade() -> None:
     op.create_table(
         "applied_project_changes",
         sa.Column("project_id", sa.Uuid(), nullable=False),
-        sa.Column("change_id", sa.Uuid(), nullable=False),
+        sa.Column("change_id", sa.Text(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("is_deletion", sa.Boolean(), nullable=False),

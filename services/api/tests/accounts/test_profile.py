@@ -1,3 +1,4 @@
+import jwt
 import pytest
 
 from luxkontor.accounts.service import get_user_for_update, set_user_company
@@ -29,3 +30,9 @@ async def test_withdrawn_approval_applies_to_the_next_request(customer_client, c
     profile = (await customer_client.get("/me")).json()
 
     assert (profile["role"], profile["company"]) == ("pending", None)
+
+
+async def test_auth_id_is_the_subject_of_the_access_token(customer_client):
+    claims = jwt.decode(customer_client.tokens.access_token, options={"verify_signature": False})
+
+    assert (await customer_client.get("/me")).json()["authId"] == claims["sub"]

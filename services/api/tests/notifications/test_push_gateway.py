@@ -4,8 +4,9 @@ from uuid import uuid4
 import pytest
 from fastapi.responses import HTMLResponse, JSONResponse
 
+from luxkontor.accounts.models import PushPlatform
 from luxkontor.database import get_current_time
-from luxkontor.notifications.models import Notification, PushPlatform
+from luxkontor.notifications.models import Notification
 from luxkontor.notifications.push_gateway import GorushPushGateway, Push, PushGatewayError, PushResult
 from luxkontor.notifications.schemas import NotificationResponse
 from tests.notifications.api_calls import read_feed_values, register_token

@@ -3,9 +3,8 @@ import asyncio
 import pytest
 from sqlalchemy import select, update
 
-from luxkontor.accounts.models import LoginSession
+from luxkontor.accounts.models import LoginSession, PushToken
 from luxkontor.database import get_current_time
-from luxkontor.notifications.models import PushToken
 from tests.notifications.api_calls import register_token
 
 
@@ -22,6 +21,25 @@ async def test_each_installation_receives_one_push(customer, customer_client, cr
     await notify_user(customer)
 
     assert sorted(push.tokens for push in await send_pushes()) == [["phone-token"], ["tablet-token"]]
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_platform"), [({"token": "0a1b2c3d"}, "ios"), ({"pushToken": "c3d:APA91b"}, "android")]
+)
+async def test_registration_requires_only_the_token(session_factory, customer_client, body, expected_platform):
+    await customer_client.put("/me/push-token", json=body)
+
+    async with session_factory() as session:
+        assert await session.scalar(select(PushToken.platform)) == expected_platform
+
+
+async def test_profile_holds_only_the_token_of_its_login_session(customer, customer_client, create_client):
+    tablet_client = await create_client(customer)
+
+    await register_token(customer_client, "phone-token")
+
+    assert (await customer_client.get("/me")).json()["pushToken"] == "phone-token"
+    assert (await tablet_client.get("/me")).json()["pushToken"] is None
 
 
 async def test_queued_push_uses_rotated_token(customer, customer_client, notify_user, send_pushes):

@@ -31,11 +31,20 @@ async def test_new_project_is_stored_as_revision_1(customer, customer_client, va
         "status": "draft",
         "items": [item],
         "shareToken": None,
+        "syncState": "synced",
         "revision": 1,
         "updatedAt": ANY,
         "deletedAt": None,
     }
     assert await list_projects(customer_client) == [project]
+
+
+async def test_change_id_can_be_any_text(customer_client):
+    change = create_change() | {"changeId": "tablet-1"}
+
+    responses = [await customer_client.put("/projects", json=change) for _ in range(2)]
+
+    assert [response.json()["revision"] for response in responses] == [1, 1]
 
 
 async def test_fields_that_server_owns_are_ignored(customer, customer_client, factory):

@@ -19,6 +19,11 @@ class UserRole(StrEnum):
     CUSTOMER = "customer"
 
 
+class PushPlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
 class Company(Base):
     __tablename__ = "companies"
 
@@ -79,6 +84,19 @@ class LoginSession(Base):
     previous_refresh_token_hash: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[CreationTime]
     expires_at: Mapped[datetime]
+
+
+class PushToken(Base):
+    """The APNs or FCM device token of one installation of the app. It is deleted with its login session."""
+
+    __tablename__ = "push_tokens"
+
+    installation_id: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UserReference] = mapped_column(index=True)
+    login_session_id: Mapped[UUID] = mapped_column(ForeignKey("login_sessions.id", ondelete="CASCADE"), unique=True)
+    platform: Mapped[PushPlatform]
+    token: Mapped[str] = mapped_column(unique=True)
+    registered_at: Mapped[CreationTime]
 
 
 class DeletedAccountToken(Base):

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints, computed_field
 
 from luxkontor.accounts.models import UserRole
 from luxkontor.localization import Language
@@ -47,7 +47,12 @@ class UserResponse(ApiModel):
     rejected_at: datetime | None
     language: Language
     analytics_consent: bool
+    push_token: str | None = Field(default=None, description="The token that this login session has registered.")
     created_at: datetime
+
+    @computed_field(description="The subject of the user's access tokens.")
+    def auth_id(self) -> UUID:
+        return self.id
 
 
 class UserUpdate(ApiModel):

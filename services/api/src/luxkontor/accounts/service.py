@@ -5,9 +5,10 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.accounts.errors import InvalidCredentialsError
-from luxkontor.accounts.models import User, UserRole
+from luxkontor.accounts.login_sessions import Login
+from luxkontor.accounts.models import PushToken, User, UserRole
 from luxkontor.accounts.passwords import verify_password
-from luxkontor.accounts.schemas import UserUpdate
+from luxkontor.accounts.schemas import UserResponse, UserUpdate
 from luxkontor.errors import NotFoundError, UnauthorizedError
 from luxkontor.realtime.events import ChangeEvent, publish_event
 
@@ -66,6 +67,13 @@ async def lock_password(session: AsyncSession, user: User) -> None:
     )
     if password_hash != user.password_hash:
         raise InvalidCredentialsError("the password changed while it was being verified")
+
+
+async def read_profile(session: AsyncSession, login: Login) -> UserResponse:
+    token_statement = select(PushToken.token).where(PushToken.login_session_id == login.login_session_id)
+    profile = UserResponse.model_validate(login.user)
+    profile.push_token = await session.scalar(token_statement)
+    return profile
 
 
 async def update_user(session: AsyncSession, user: User, changes: UserUpdate) -> None:

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Text
+from sqlalchemy import ARRAY, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from luxkontor.accounts.models import UserReference
@@ -13,11 +13,6 @@ class NotificationKind(StrEnum):
     ORDER_STATUS = "order_status"
     PRICE_UPDATE = "price_update"
     NEWS = "news"
-
-
-class PushPlatform(StrEnum):
-    IOS = "ios"
-    ANDROID = "android"
 
 
 class Notification(ChangeTracked, Base):
@@ -56,16 +51,3 @@ class NotificationSettings(Base):
     order_status: Mapped[bool]
     price_update: Mapped[bool]
     news: Mapped[bool]
-
-
-class PushToken(Base):
-    """The APNs or FCM device token of one installation of the app. It is deleted with its login session."""
-
-    __tablename__ = "push_tokens"
-
-    installation_id: Mapped[str] = mapped_column(primary_key=True)
-    user_id: Mapped[UserReference] = mapped_column(index=True)
-    login_session_id: Mapped[UUID] = mapped_column(ForeignKey("login_sessions.id", ondelete="CASCADE"), unique=True)
-    platform: Mapped[PushPlatform]
-    token: Mapped[str] = mapped_column(unique=True)
-    registered_at: Mapped[CreationTime]

@@ -11,10 +11,11 @@ import structlog
 from sqlalchemy import delete, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from luxkontor.accounts.models import PushToken
 from luxkontor.database import SessionFactory, acquire_advisory_lock
 from luxkontor.jobs.models import Job
 from luxkontor.jobs.queue import run_due_jobs
-from luxkontor.notifications.models import Notification, NotificationSettings, PushToken
+from luxkontor.notifications.models import Notification, NotificationSettings
 from luxkontor.notifications.push_gateway import Push, PushGateway, PushGatewayError, PushResult
 from luxkontor.notifications.push_jobs import BULK_PUSH_JOB_KIND, ORDER_PUSH_JOB_KIND, PushJob
 from luxkontor.notifications.push_tokens import find_push_token

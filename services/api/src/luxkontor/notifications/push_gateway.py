@@ -9,7 +9,7 @@ from typing import Protocol
 import httpx2
 from pydantic import BaseModel, ValidationError
 
-from luxkontor.notifications.models import PushPlatform
+from luxkontor.accounts.models import PushPlatform
 from luxkontor.notifications.schemas import NotificationResponse, PushData
 
 GATEWAY_TIMEOUT_SECONDS = 10

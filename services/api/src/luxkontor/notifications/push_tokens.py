@@ -1,19 +1,20 @@
+import re
 from uuid import UUID
 
 from sqlalchemy import delete, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.accounts.login_sessions import Login
-from luxkontor.accounts.models import LoginSession
+from luxkontor.accounts.models import LoginSession, PushPlatform, PushToken
 from luxkontor.database import acquire_advisory_lock
 from luxkontor.errors import UnauthorizedError
-from luxkontor.notifications.models import PushToken
 from luxkontor.notifications.schemas import PushTokenRequest
 from luxkontor.notifications.service import ACTIVE_PUSH_TOKENS, lock_recipients
 
 
 async def register_push_token(session: AsyncSession, login: Login, request: PushTokenRequest) -> None:
     """Replace every registration of the token, of the installation and of the login session, whoever made it."""
+    installation_id = request.installation_id or str(login.login_session_id)
     await lock_recipients(session, [login.user.id])
     if await session.get(LoginSession, login.login_session_id, with_for_update={"read": True}) is None:
         raise UnauthorizedError("the login session ended during the request")
@@ -23,13 +24,19 @@ async def register_push_token(session: AsyncSession, login: Login, request: Push
         delete(PushToken).where(
             or_(
                 PushToken.token == request.token,
-                PushToken.installation_id == request.installation_id,
+                PushToken.installation_id == installation_id,
                 PushToken.login_session_id == login.login_session_id,
             )
         )
     )
     session.add(
-        PushToken(user_id=login.user.id, login_session_id=login.login_session_id, **request.model_dump(by_alias=False))
+        PushToken(
+            user_id=login.user.id,
+            login_session_id=login.login_session_id,
+            installation_id=installation_id,
+            platform=request.platform or _infer_platform(request.token),
+            token=request.token,
+        )
     )
 
 
@@ -41,3 +48,7 @@ async def find_push_token(session: AsyncSession, user_id: UUID, installation_id:
     """Return the installation's token, unless another user has registered it or its login session has expired."""
     statement = ACTIVE_PUSH_TOKENS.where(PushToken.user_id == user_id, PushToken.installation_id == installation_id)
     return await session.scalar(statement)
+
+
+def _infer_platform(token: str) -> PushPlatform:
+    return PushPlatform.IOS if re.fullmatch(r"[0-9A-Fa-f]+", token) else PushPlatform.ANDROID

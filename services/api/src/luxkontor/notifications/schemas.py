@@ -2,9 +2,10 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StrictBool, StringConstraints
+from pydantic import AliasChoices, Field, StrictBool, StringConstraints
 
-from luxkontor.notifications.models import NotificationKind, PushPlatform
+from luxkontor.accounts.models import PushPlatform
+from luxkontor.notifications.models import NotificationKind
 from luxkontor.schemas import ApiModel
 
 MAX_READ_ID_COUNT = 500
@@ -63,9 +64,15 @@ DEFAULT_NOTIFICATION_SETTINGS = NotificationSettingsFields(
 
 
 class PushTokenRequest(ApiModel):
-    installation_id: InstallationId = Field(description="A random ID that the app creates once and keeps.")
-    platform: PushPlatform
-    token: Annotated[str, StringConstraints(max_length=1024, pattern=VISIBLE_ASCII_PATTERN)]
+    installation_id: InstallationId | None = Field(
+        default=None, description="A random ID that the app creates once and keeps. Defaults to the login session's ID."
+    )
+    platform: PushPlatform | None = Field(
+        default=None, description="Defaults to ios for a hexadecimal token, which only APNs issues, or else android."
+    )
+    token: Annotated[str, StringConstraints(max_length=1024, pattern=VISIBLE_ASCII_PATTERN)] = Field(
+        validation_alias=AliasChoices("token", "pushToken"), description="Also accepted as pushToken."
+    )
 
 
 class PushData(ApiModel):

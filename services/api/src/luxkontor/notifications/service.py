@@ -5,10 +5,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import any_, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from luxkontor.accounts.models import LoginSession, User
+from luxkontor.accounts.models import LoginSession, PushToken, User
 from luxkontor.database import get_current_time
 from luxkontor.localization import Language, translate_message
-from luxkontor.notifications.models import Notification, NotificationKind, NotificationSettings, PushToken
+from luxkontor.notifications.models import Notification, NotificationKind, NotificationSettings
 from luxkontor.notifications.push_jobs import enqueue_push_jobs
 from luxkontor.notifications.schemas import (
     DEFAULT_NOTIFICATION_SETTINGS,

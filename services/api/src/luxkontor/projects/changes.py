@@ -55,7 +55,7 @@ async def apply_project_change(session: AsyncSession, owner_id: UUID, change: Pr
 
 
 async def apply_project_deletion(
-    session: AsyncSession, owner_id: UUID, project_id: UUID, *, base_revision: int, change_id: UUID
+    session: AsyncSession, owner_id: UUID, project_id: UUID, *, base_revision: int, change_id: str
 ) -> ProjectResponse:
     """Erase the project's content, history and share link, and return its tombstone."""
     await begin_project_change(session, owner_id)
@@ -91,7 +91,7 @@ async def _require_known_variants(session: AsyncSession, items: Sequence[Project
 
 
 async def _write_revision(
-    session: AsyncSession, project: Project, fields: ProjectFields, change_id: UUID
+    session: AsyncSession, project: Project, fields: ProjectFields, change_id: str
 ) -> ProjectResponse:
     project.name = fields.name
     project.client_name = fields.client_name

@@ -83,7 +83,7 @@ class AppliedProjectChange(Base):
     __tablename__ = "applied_project_changes"
 
     project_id: Mapped[ProjectKey]
-    change_id: Mapped[UUID] = mapped_column(primary_key=True)
+    change_id: Mapped[str] = mapped_column(primary_key=True)
     revision: Mapped[int]
     name: Mapped[str]
     is_deletion: Mapped[bool]

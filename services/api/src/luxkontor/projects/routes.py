@@ -1,5 +1,5 @@
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import HTMLResponse
@@ -15,6 +15,7 @@ from luxkontor.projects.changes import apply_project_change, apply_project_delet
 from luxkontor.projects.history import read_event_page
 from luxkontor.projects.schemas import (
     MAX_REVISION,
+    ChangeId,
     ProjectChangeRequest,
     ProjectEventResponse,
     ProjectResponse,
@@ -51,11 +52,11 @@ async def delete_project(
     user: CurrentUser,
     project_id: PathId,
     base_revision: Annotated[int, Query(alias="baseRevision", ge=0, le=MAX_REVISION)],
-    change_id: Annotated[UUID | None, Query(alias="changeId")] = None,
+    change_id: Annotated[ChangeId | None, Query(alias="changeId")] = None,
 ) -> ProjectResponse:
     """Return the tombstone. baseRevision and changeId work as in PUT /projects."""
     return await apply_project_deletion(
-        session, user.id, project_id, base_revision=base_revision, change_id=change_id or uuid4()
+        session, user.id, project_id, base_revision=base_revision, change_id=change_id or str(uuid4())
     )
 
 

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
 from pydantic import AwareDatetime, Field, field_validator
@@ -14,6 +14,7 @@ MAX_EVENT_COUNT = 5000
 MAX_REVISION = 2**31 - 2
 MAX_UNIT_PRICE = Decimal("99999999.99")
 
+ChangeId = Annotated[str, limit_text(128, min_length=1)]
 EventTime = Annotated[AwareDatetime, Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))]
 
 
@@ -65,7 +66,7 @@ class ProjectEventResponse(ApiModel):
 class ProjectChangeRequest(ApiModel):
     """Replaces the whole project and appends events to its history."""
 
-    change_id: UUID = Field(description="A repeated changeId returns its first result.")
+    change_id: ChangeId = Field(description="A repeated changeId returns its first result.")
     base_revision: int = Field(ge=0, le=MAX_REVISION, strict=True, description="0 for a new project.")
     project: ProjectFields
     events: list[NewProjectEvent] = Field(default_factory=list, max_length=MAX_EVENT_COUNT)
@@ -81,6 +82,7 @@ class ProjectResponse(ApiModel):
     status: ProjectStatus
     items: list[ProjectItemFields]
     share_token: str | None
+    sync_state: Literal["synced"] = Field(default="synced", description="local and conflict exist only on a device.")
     revision: int
     updated_at: datetime
     deleted_at: datetime | None = Field(description="Set on a tombstone, whose texts and items are empty.")
