@@ -37,7 +37,13 @@ function UnreadSummary() {
         {count === 0 ? t("notifications.allRead") : t("notifications.unreadCount", { count })}
       </Text>
       {count > 0 && (
-        <Button variant="link" icon={CheckCheck} label={t("notifications.markAllRead")} onPress={markAllRead.mutate} />
+        <Button
+          variant="link"
+          icon={CheckCheck}
+          label={t("notifications.markAllRead")}
+          onPress={markAllRead.mutate}
+          style={{ maxWidth: "100%" }}
+        />
       )}
     </XStack>
   );

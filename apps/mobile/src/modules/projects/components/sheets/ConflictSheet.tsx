@@ -1,6 +1,7 @@
 import { type MessageKey, useTranslation } from "@luxkontor/i18n";
 import { Button, ListCard, Sheet, Text, useShowToast, XStack, YStack } from "@luxkontor/ui";
 import { useEffect, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useDataMutation } from "../../../../runtime/useDataMutation";
 import { usePricedVariants } from "../../../products/hooks/usePricedVariants";
@@ -11,6 +12,8 @@ import type { ValueChange } from "../../lib/projectChanges";
 import { type ConflictKind, getConflictKind, listConflictDifferences } from "../../lib/reconcileProject";
 
 const PAGE_SIZE = 20;
+/** At font scale 1. With less room, the two values of a difference are stacked. */
+const MIN_VALUE_WIDTH = 120;
 
 interface Choice {
   resolution: ConflictResolution;
@@ -39,6 +42,7 @@ const CHOICES: Record<ConflictKind, Choice[]> = {
 function DifferenceTable({ differences, headings }: { differences: ValueChange[]; headings: MessageKey[] }) {
   const translator = useTranslation();
   const { t } = translator;
+  const { fontScale } = useWindowDimensions();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data: variants } = usePricedVariants(listVariantIds(differences));
   if (!variants) return null;
@@ -51,9 +55,17 @@ function DifferenceTable({ differences, headings }: { differences: ValueChange[]
               <Text variant="strong">{getChangeLabel(change, translator)}</Text>
               {"itemId" in change && <Text variant="caption">{describeChangedItem(change, variants, translator)}</Text>}
             </YStack>
-            <XStack alignItems="stretch" gap={8}>
+            <XStack flexWrap="wrap" alignItems="stretch" gap={8}>
               {headings.map((heading, columnIndex) => (
-                <YStack key={heading} flex={1} padding={10} borderRadius="control" backgroundColor="background">
+                <YStack
+                  key={heading}
+                  flexGrow={1}
+                  flexShrink={1}
+                  flexBasis={MIN_VALUE_WIDTH * fontScale}
+                  padding={10}
+                  borderRadius="control"
+                  backgroundColor="background"
+                >
                   <Text variant="caption">{t(heading)}</Text>
                   <Text>{formatChangedValues(change, variants, translator)[columnIndex]}</Text>
                 </YStack>
