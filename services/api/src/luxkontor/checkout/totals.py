@@ -28,7 +28,7 @@ async def price_checkout_lines(
         )
 
     stock = {item.article_no: item for item in await lock_stock(session, article_nos)}
-    order_lines = [_create_order_line(line, variants[line.article_no], stock.get(line.article_no)) for line in lines]
+    order_lines = [_create_order_line(line, variants[line.article_no], stock[line.article_no]) for line in lines]
     vat_rate = customer.company.vat_rate
     totals = calculate_totals((line.unit_net * line.quantity for line in order_lines), vat_rate)
     return CheckoutTotals(
@@ -36,8 +36,8 @@ async def price_checkout_lines(
     )
 
 
-def _create_order_line(line: CheckoutLine, variant: PricedVariant, stock: StockResponse | None) -> OrderLine:
-    backorder_quantity = max(line.quantity - stock.available, 0) if stock else line.quantity
+def _create_order_line(line: CheckoutLine, variant: PricedVariant, stock: StockResponse) -> OrderLine:
+    backorder_quantity = max(line.quantity - stock.available, 0)
     return OrderLine(
         variant_id=variant.variant_id,
         article_no=line.article_no,
@@ -45,5 +45,5 @@ def _create_order_line(line: CheckoutLine, variant: PricedVariant, stock: StockR
         quantity=line.quantity,
         unit_net=variant.unit_net,
         backorder_quantity=backorder_quantity,
-        next_arrival=stock.next_arrival if stock and backorder_quantity else None,
+        next_arrival=stock.next_arrival if backorder_quantity else None,
     )
