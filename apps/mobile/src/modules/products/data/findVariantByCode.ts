@@ -1,6 +1,13 @@
 import type { DataContext } from "../../../runtime/DataContext";
+import { getBusinessDate } from "../../pricing/lib/businessDate";
 import { normalizeCode, type VariantCode } from "../lib/variantCodes";
-import { type PricedVariant, readPricedVariants } from "./pricedVariants";
+import {
+  convertPricedVariantRow,
+  PRICED_VARIANT_COLUMNS,
+  PRICED_VARIANT_TABLES,
+  type PricedVariant,
+  type PricedVariantRow,
+} from "./pricedVariants";
 
 export interface CodeMatch {
   variant: PricedVariant;
@@ -11,13 +18,14 @@ export interface CodeMatch {
 /** Looks code up in the local catalog. Among several matches, the exact article number wins, then an active variant. */
 export async function findVariantByCode(context: DataContext, code: VariantCode): Promise<CodeMatch | null> {
   const { database, ownerId } = context;
-  const [match] = await database.selectRows<{ variant_id: string; quantity: number }>(
-    `SELECT variant_id, quantity FROM variant_codes JOIN variants ON variants.id = variant_id
+  const [row] = await database.selectRows<PricedVariantRow & { quantity: number }>(
+    `SELECT quantity, ${PRICED_VARIANT_COLUMNS}
+     FROM ${PRICED_VARIANT_TABLES} JOIN variant_codes ON variant_id = variants.id
      WHERE kind = ? AND value = ?
-     ORDER BY article_no = ? DESC, article_no = ? COLLATE NOCASE DESC, is_active DESC, sort LIMIT 1`,
-    [code.kind, normalizeCode(code), code.value, code.value],
+     ORDER BY articleNo = ? DESC, articleNo = ? COLLATE NOCASE DESC, is_active DESC, sort LIMIT 1`,
+    [ownerId, code.kind, normalizeCode(code), code.value, code.value],
   );
-  if (!match) return null;
-  const variant = (await readPricedVariants(database, ownerId, [match.variant_id])).get(match.variant_id);
-  return variant ? { variant, quantity: match.quantity } : null;
+  if (!row) return null;
+  const { quantity, ...variantRow } = row;
+  return { quantity, variant: convertPricedVariantRow(variantRow, getBusinessDate()) };
 }

@@ -25,7 +25,7 @@ export interface PricedVariant {
   price: Price;
 }
 
-interface VariantRow extends Omit<PricedVariant, "attributes" | "isActive" | "hasAlternatives" | "price"> {
+export interface PricedVariantRow extends Omit<PricedVariant, "attributes" | "isActive" | "hasAlternatives" | "price"> {
   attributesJson: string;
   isActive: number;
   hasAlternatives: number;
@@ -35,22 +35,24 @@ interface VariantRow extends Omit<PricedVariant, "attributes" | "isActive" | "ha
   validUntil: string | null;
 }
 
-const SELECT_VARIANTS = `
-  SELECT variants.id, product_id AS productId, variants.article_no AS articleNo, ean, name_de AS nameDe,
-         name_en AS nameEn, thumbnail_url AS thumbnailUrl, attributes_json AS attributesJson, wattage,
-         color_temperature AS colorTemperature, ip_rating AS ipRating, is_active AS isActive,
-         successor_article_no AS successorArticleNo, list_price_cents AS listPriceCents,
-         price_delta_cents AS priceDeltaCents, net_price_cents AS customerPriceCents, valid_until AS validUntil,
-         EXISTS (
-           SELECT 1 FROM variants AS other
-           WHERE other.product_id = variants.product_id AND other.id != variants.id AND other.is_active
-         ) AS hasAlternatives
-  FROM variants
-  JOIN products ON products.id = product_id
-  LEFT JOIN customer_prices ON owner_id = ? AND customer_prices.article_no = variants.article_no
-  WHERE variants.id IN (SELECT value FROM json_each(?))`;
+export const PRICED_VARIANT_COLUMNS = `
+  variants.id, product_id AS productId, variants.article_no AS articleNo, ean, name_de AS nameDe,
+  name_en AS nameEn, thumbnail_url AS thumbnailUrl, attributes_json AS attributesJson, wattage,
+  color_temperature AS colorTemperature, ip_rating AS ipRating, is_active AS isActive,
+  successor_article_no AS successorArticleNo, list_price_cents AS listPriceCents,
+  price_delta_cents AS priceDeltaCents, net_price_cents AS customerPriceCents, valid_until AS validUntil,
+  EXISTS (
+    SELECT 1 FROM variants AS other
+    WHERE other.product_id = variants.product_id AND other.id != variants.id AND other.is_active
+  ) AS hasAlternatives`;
 
-function convertRow(row: VariantRow, today: string): PricedVariant {
+/** Its parameter is the owner's ID. */
+export const PRICED_VARIANT_TABLES = `
+  variants
+  JOIN products ON products.id = product_id
+  LEFT JOIN customer_prices ON owner_id = ? AND customer_prices.article_no = variants.article_no`;
+
+export function convertPricedVariantRow(row: PricedVariantRow, today: string): PricedVariant {
   const { attributesJson, listPriceCents, priceDeltaCents, customerPriceCents, validUntil, ...fields } = row;
   return {
     ...fields,
@@ -67,7 +69,11 @@ export async function readPricedVariants(
   ownerId: string,
   variantIds: string[],
 ): Promise<Map<string, PricedVariant>> {
-  const rows = await reader.selectRows<VariantRow>(SELECT_VARIANTS, [ownerId, JSON.stringify(variantIds)]);
+  const rows = await reader.selectRows<PricedVariantRow>(
+    `SELECT ${PRICED_VARIANT_COLUMNS} FROM ${PRICED_VARIANT_TABLES}
+     WHERE variants.id IN (SELECT value FROM json_each(?))`,
+    [ownerId, JSON.stringify(variantIds)],
+  );
   const today = getBusinessDate();
-  return new Map(rows.map((row) => [row.id, convertRow(row, today)]));
+  return new Map(rows.map((row) => [row.id, convertPricedVariantRow(row, today)]));
 }
