@@ -9,7 +9,8 @@ export type NetworkMode = "online" | "offline" | "hanging" | "captivePortal" | "
 
 /** Forwards to the real server through a connection whose faults a test controls. */
 export class FakeNetworkService implements NetworkService {
-  timeoutMs?: number;
+  /** Exceeds the timeouts of waitFor and waitUntil, so that a slow machine does not put the app offline. */
+  timeoutMs = 60_000;
   /** Each attempted request, as "GET /path". */
   readonly requests: string[] = [];
   /** Switches the mode once, when request is attempted. */
@@ -43,7 +44,7 @@ export class FakeNetworkService implements NetworkService {
     const { mode } = this;
     if (mode === "offline") throw new TypeError("Network request failed");
     if (mode === "captivePortal") return new Response("<h1>Wi-Fi</h1>", { headers: { "Content-Type": "text/html" } });
-    if (mode === "hanging") await new Promise((_, reject) => init.signal?.addEventListener("abort", reject));
+    if (mode === "hanging") return this.suspendRequest(init.signal);
 
     const response = await fetch(url, init);
     if (mode === "losingResponses") throw new TypeError("Network connection was lost");
@@ -63,5 +64,13 @@ export class FakeNetworkService implements NetworkService {
 
   dropSockets(): void {
     this.sockets.splice(0).forEach((socket) => socket.close());
+  }
+
+  /** Rejects when signal aborts or the mode changes. */
+  private suspendRequest(signal?: AbortSignal | null): Promise<never> {
+    return new Promise((_, reject) => {
+      signal?.addEventListener("abort", reject);
+      this.connectionListeners.addListener(() => reject(new TypeError("Network connection was lost")));
+    });
   }
 }

@@ -5,7 +5,7 @@ import path from "node:path";
 
 import { Resvg } from "@resvg/resvg-js";
 
-import { PYTHON_PATH, REPOSITORY_DIRECTORY } from "../paths";
+import { MOBILE_DIRECTORY, PYTHON_PATH } from "../paths";
 
 interface IconOptions {
   edgePixels?: number;
@@ -15,7 +15,7 @@ interface IconOptions {
   lightColor?: string;
 }
 
-const ASSET_DIRECTORY = path.join(REPOSITORY_DIRECTORY, "apps/mobile/assets");
+const ASSET_DIRECTORY = path.join(MOBILE_DIRECTORY, "assets");
 const WHITE_MOTIF = { housingColor: "#FFFFFF", lightColor: "#FFFFFF" };
 /** Keeps the motif inside the circle of 66 dp in 108 dp that no Android launcher mask cuts. */
 const SAFE_ZONE_SCALE = 0.62;

@@ -2,9 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { type ApiClient, createApiClient, isApiError, readBody, type Schemas } from "@luxkontor/api-client";
 
+import { submitCsrfForm } from "./pageForms";
+
 export const TEST_PASSWORD = "luxkontor-dev-password";
 
-export type AccountName = "pending" | "customer" | "same_company_customer" | "other_company_customer";
+type AccountName = "pending" | "customer" | "same_company_customer" | "other_company_customer";
 
 export type TestUser = Schemas["UserResponse"] & {
   /** A client with a login session of its own. */
@@ -80,17 +82,8 @@ export class DevApi {
   }
 
   /** Submits the real sign-in form at pageUrl and returns the URL to which it redirects. */
-  async submitSignInPage(pageUrl: string, email: string): Promise<string | null> {
-    const page = await fetch(pageUrl);
-    const csrfToken = /name="csrfToken" value="(\w+)"/.exec(await page.text())?.[1] ?? "";
-    const cookies = page.headers.getSetCookie().map((cookie) => cookie.split(";")[0]);
-    const response = await fetch(pageUrl, {
-      method: "POST",
-      headers: { "Content-Type": "application/x-www-form-urlencoded", Cookie: cookies.join("; ") },
-      body: new URLSearchParams({ csrfToken, email, password: TEST_PASSWORD }).toString(),
-      redirect: "manual",
-    });
-    return response.headers.get("Location");
+  submitSignInPage(pageUrl: string, email: string): Promise<string> {
+    return submitCsrfForm(pageUrl, { email, password: TEST_PASSWORD });
   }
 
   private createClient(initialTokens: Schemas["TokenPair"]): ApiClient {

@@ -4,6 +4,7 @@ import { readBody } from "@luxkontor/api-client";
 import type { Language } from "@luxkontor/i18n";
 
 import type { DevApi, TestUser } from "../../dev/testing/DevApi";
+import { saveServerProject } from "../../dev/testing/serverProjects";
 
 const UNREAD_COUNT = 2;
 const ORDERS = [
@@ -17,14 +18,13 @@ const PROJECTS = [
   { de: "Kita Sonnenweg", en: "Riverside nursery", itemCount: 2 },
 ];
 
-async function createProjects({ api }: TestUser, language: Language): Promise<void> {
-  const variants = (await readBody(api.GET("/catalog"))).products.flatMap((product) => product.variants);
+async function createProjects(user: TestUser, language: Language): Promise<void> {
+  const variants = (await readBody(user.api.GET("/catalog"))).products.flatMap((product) => product.variants);
   for (const { itemCount, ...names } of PROJECTS) {
     const items = variants
       .slice(0, itemCount)
       .map(({ id }) => ({ id: randomUUID(), variantId: id, quantity: 8, unitPriceSnapshot: "45.50" }));
-    const project = { id: randomUUID(), name: names[language], items };
-    await api.PUT("/projects", { body: { changeId: randomUUID(), baseRevision: 0, project } });
+    await saveServerProject(user, { id: randomUUID(), revision: 0, name: names[language], items });
   }
 }
 

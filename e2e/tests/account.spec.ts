@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { TEST_PASSWORD } from "../../dev/testing/DevApi";
-import { submitPageForm, waitForMailedLink } from "../support/accountPages";
+import { registerUser } from "../support/accountPages";
 import { expect, test } from "../support/fixtures";
 
 const TOKEN_KEY_PREFIX = "tokens.";
@@ -14,23 +13,13 @@ async function findSignedInUserId(page) {
 test("a prospect registers, becomes a customer and deletes the account", async ({ app, page, server }) => {
   const email = `prospect-${randomUUID()}@example.com`;
 
-  await test.step("register", async () => {
-    await app.openPath();
-    const popup = await app.openPopup("Sign in");
-    await popup.getByRole("link", { name: "Create account" }).click();
-    await submitPageForm(popup, {
+  await test.step("register and verify the address", async () => {
+    await registerUser(app, server, {
       displayName: "Demo Prospect",
       email,
       companyName: "Example Ltd",
       customerNumber: "K-10001",
     });
-    await expect(popup.getByRole("heading", { name: "Check your inbox" })).toBeVisible();
-    await popup.close();
-  });
-
-  await test.step("verify the address outside the auth session, which launches the app again", async () => {
-    await page.goto(await waitForMailedLink(server, email));
-    await submitPageForm(page, { password: TEST_PASSWORD });
     await expect(app.getText("Demo Prospect")).toBeVisible();
   });
   const userId = await findSignedInUserId(page);

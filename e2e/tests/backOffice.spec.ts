@@ -3,7 +3,7 @@ import { execFileSync } from "node:child_process";
 import { PYTHON_PATH } from "../../dev/paths";
 import { DevApi, TEST_PASSWORD } from "../../dev/testing/DevApi";
 import { startTemporaryServer, type TemporaryServer } from "../../dev/testing/temporaryServer";
-import { submitPageForm, waitForMailedLink } from "../support/accountPages";
+import { registerUser } from "../support/accountPages";
 import { BackOffice } from "../support/BackOffice";
 import { fillCart } from "../support/fillCart";
 import { expect, test as baseTest } from "../support/fixtures";
@@ -63,19 +63,12 @@ test("a supplier starts on an empty database and ships the first order", async (
   });
 
   await test.step("register in the app", async () => {
-    await app.openPath();
-    const popup = await app.openPopup("Sign in");
-    await popup.getByRole("link", { name: "Create account" }).click();
-    await submitPageForm(popup, {
+    await registerUser(app, server, {
       displayName: "Demo Buyer",
       email: CUSTOMER_EMAIL,
       companyName: "Example Ltd",
       customerNumber: "K-500",
     });
-    const verificationUrl = await waitForMailedLink(server, CUSTOMER_EMAIL);
-    await popup.close();
-    await page.goto(verificationUrl);
-    await submitPageForm(page, { password: TEST_PASSWORD });
     await expect(app.getText("Demo Buyer")).toBeVisible();
   });
 

@@ -1,6 +1,6 @@
 import { connectPushRelay } from "../../../dev/testing/PushRelay";
 import { waitUntil } from "../../../dev/testing/waitUntil";
-import { createOrderingDevice } from "../tests/support/createOrderingDevice";
+import { createOrderingDevice } from "../tests/support/notifications";
 import { server } from "../tests/support/server";
 import { showDueNotifications } from "./modules/notifications/data/dueNotifications";
 import { signOut } from "./modules/session/data/signOut";
@@ -94,7 +94,6 @@ test("without the permission, a notification stays due for the banner", async ()
 
 test("the task stops when the user opens the app", async () => {
   services.network.setMode("hanging");
-  services.network.timeoutMs = 60_000;
   const requestCount = services.network.requests.length;
   const task = runBackgroundSync(services);
   await waitUntil(() => services.network.requests.length > requestCount);

@@ -5,15 +5,9 @@ import { readCheckoutAttempt } from "../../src/modules/cart/data/checkoutAttempt
 import { isDatasheetCached, openDatasheet } from "../../src/modules/catalog/data/datasheets";
 import { readProductByArticleNo } from "../../src/modules/products/data/productDetails";
 import { getErrorMessageKey } from "../../src/runtime/errorMessages";
-import {
-  confirmCheckout,
-  createEditedDevice,
-  fetchOrderCount,
-  fetchServerData,
-  invalidateAccessToken,
-  readLocalData,
-  runAllSyncs,
-} from "./userData";
+import { fetchOrders } from "../support/carts";
+import { invalidateAccessToken } from "../support/sessions";
+import { confirmCheckout, createEditedDevice, fetchServerData, readLocalData, runAllSyncs } from "./userData";
 
 const sendRequest = fetch;
 
@@ -83,7 +77,7 @@ describe.each([200, 302, 511])("a portal that answers %i", (status) => {
     disablePortal();
     await runAllSyncs(device.context);
 
-    expect(await fetchOrderCount(user)).toBe(1);
+    expect(await fetchOrders(user)).toHaveLength(1);
   });
 
   test("is named as the cause of a failed datasheet download, and its page is not cached", async () => {

@@ -101,7 +101,7 @@ describe("behind a captive portal", () => {
     await waitFor(async () =>
       expect(await fetchServerData(user)).toEqual({ quantities: [7], projectNames: ["Office"] }),
     );
-    expect(screen.queryByText("Offline")).toBeNull();
+    await waitFor(() => expect(screen.queryByText("Offline")).toBeNull());
   });
 
   test("a confirmed checkout is shown as unresolved until a retry places it", async () => {

@@ -1,4 +1,5 @@
 import { createTestDevice } from "../../../../dev/testing/createTestDevice";
+import { disableAutomaticSync } from "../../../../dev/testing/disableAutomaticSync";
 import { createRuntime } from "../../src/createRuntime";
 import { readCatalogSyncState } from "../../src/modules/products/data/syncCatalog";
 import { createProject, setProjectDetail } from "../../src/modules/projects/data/projectEdits";
@@ -6,16 +7,9 @@ import { readProjectSummaries } from "../../src/modules/projects/data/projectRow
 import { getCurrentContext } from "../../src/runtime/AppRuntime";
 import { getErrorMessageKey } from "../../src/runtime/errorMessages";
 import { server } from "../support/server";
+import { invalidateAccessToken } from "../support/sessions";
 import { fillDatabase, limitDatabaseSize, removeDatabaseSizeLimit } from "./storage";
-import {
-  addDownlights,
-  createEditedDevice,
-  disableSyncRequests,
-  fetchServerData,
-  invalidateAccessToken,
-  readLocalData,
-  runAllSyncs,
-} from "./userData";
+import { addDownlights, createEditedDevice, fetchServerData, readLocalData, runAllSyncs } from "./userData";
 
 test.each([
   ["cart", (context) => addDownlights(context, 2)],
@@ -35,7 +29,7 @@ test("an edit whose sync ran out of storage is sent when there is space again", 
   const { user, device } = await createEditedDevice();
   const { context } = device;
   const [{ id: projectId }] = await readProjectSummaries(context.database, user.id);
-  await setProjectDetail(disableSyncRequests(context), { projectId, field: "notes", text: "x".repeat(5000) });
+  await setProjectDetail(disableAutomaticSync(context), { projectId, field: "notes", text: "x".repeat(5000) });
   await fillDatabase(context.database);
   expect(await context.runSync("projects").catch(getErrorMessageKey)).toBe("errors.storage_full");
 

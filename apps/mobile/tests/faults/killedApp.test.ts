@@ -11,8 +11,9 @@ import { migrateDatabase } from "../../src/database/migrateDatabase";
 import { INITIAL_SCHEMA } from "../../src/database/migrations/001-initial/schema";
 import { readCheckoutAttempt } from "../../src/modules/cart/data/checkoutAttempt";
 import { getCurrentContext } from "../../src/runtime/AppRuntime";
+import { fetchOrders } from "../support/carts";
 import { server } from "../support/server";
-import { confirmCheckout, createEditedDevice, fetchOrderCount, fetchServerData, readLocalData } from "./userData";
+import { confirmCheckout, createEditedDevice, fetchServerData, readLocalData } from "./userData";
 
 let directory;
 
@@ -82,7 +83,7 @@ test("a kill between the checkout response and its commit places one order", asy
   const context = await killDuringSync(device, ["checkout"], 1);
 
   expect((await readCheckoutAttempt(context)).outcome.status).toBe("placed");
-  expect(await fetchOrderCount(user)).toBe(1);
+  expect(await fetchOrders(user)).toHaveLength(1);
 });
 
 test.each([1, 2])("a kill while catalog page %i is stored ends with the whole catalog", async (commitIndex) => {

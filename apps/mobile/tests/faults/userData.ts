@@ -1,26 +1,23 @@
 import { readBody } from "@luxkontor/api-client";
 
 import { createTestDevice } from "../../../../dev/testing/createTestDevice";
-import { readTokens, writeTokens } from "../../src/modules/auth/data/tokens";
+import { disableAutomaticSync } from "../../../../dev/testing/disableAutomaticSync";
 import { addToCart } from "../../src/modules/cart/data/cartEdits";
 import { readCartLines } from "../../src/modules/cart/data/cartLines";
 import { readPricedCart } from "../../src/modules/cart/data/pricedCart";
 import { submitCheckout } from "../../src/modules/checkout/data/submitCheckout";
 import { createOrderDraft } from "../../src/modules/checkout/lib/orderDraft";
-import { findVariantByCode } from "../../src/modules/products/data/findVariantByCode";
 import { createProject } from "../../src/modules/projects/data/projectEdits";
 import { readProjectNames } from "../../src/modules/projects/data/projectRows";
 import { SYNC_NAMES } from "../../src/modules/sync/data/syncTasks";
+import { findVariant } from "../support/localCatalog";
 import { server } from "../support/server";
-
-/** An edit through the returned context stays queued until the test runs a sync. */
-export const disableSyncRequests = (context) => ({ ...context, requestSync: () => undefined });
 
 export const runAllSyncs = (context) => Promise.allSettled(SYNC_NAMES.map(context.runSync));
 
 export async function addDownlights(context, quantity) {
-  const { variant } = await findVariantByCode(context, { kind: "articleNo", value: "DL-150-830-WH" });
-  await addToCart(disableSyncRequests(context), [{ variantId: variant.id, quantity }]);
+  const variant = await findVariant(context, "DL-150-830-WH");
+  await addToCart(disableAutomaticSync(context), [{ variantId: variant.id, quantity }]);
 }
 
 /** A customer's device with two unsent edits: 7 downlights in the cart, and the new project "Office". */
@@ -28,7 +25,7 @@ export async function createEditedDevice() {
   const user = await server.createUser();
   const device = await createTestDevice(server, { user });
   await addDownlights(device.context, 7);
-  await createProject(disableSyncRequests(device.context), { name: "Office" });
+  await createProject(disableAutomaticSync(device.context), { name: "Office" });
   return { user, device };
 }
 
@@ -36,11 +33,7 @@ export async function createEditedDevice() {
 export async function confirmCheckout(context) {
   const { items: addresses } = await readBody(context.api.GET("/me/addresses"));
   const draft = createOrderDraft(await readPricedCart(context), { language: "en", vatRate: 0.19 });
-  await submitCheckout(disableSyncRequests(context), { draft, addressId: addresses[0].id, payment: "invoice" });
-}
-
-export async function invalidateAccessToken({ services: { secureStorage }, ownerId }) {
-  await writeTokens(secureStorage, ownerId, { ...(await readTokens(secureStorage, ownerId)), accessToken: "expired" });
+  await submitCheckout(disableAutomaticSync(context), { draft, addressId: addresses[0].id, payment: "invoice" });
 }
 
 export async function readLocalData({ database, ownerId }) {
@@ -52,8 +45,4 @@ export async function fetchServerData({ api }) {
   const { lines } = await readBody(api.GET("/cart"));
   const { items: projects } = await readBody(api.GET("/projects"));
   return { quantities: lines.map((line) => line.quantity), projectNames: projects.map((project) => project.name) };
-}
-
-export async function fetchOrderCount({ api }) {
-  return (await readBody(api.GET("/orders"))).items.length;
 }

@@ -5,7 +5,7 @@ import { readBody } from "@luxkontor/api-client";
 import { createTestDevice } from "../../../../dev/testing/createTestDevice";
 import { addToCart } from "../../src/modules/cart/data/cartEdits";
 import { readPricedCart } from "../../src/modules/cart/data/pricedCart";
-import { findVariantByCode } from "../../src/modules/products/data/findVariantByCode";
+import { findVariant } from "./localCatalog";
 import { server } from "./server";
 
 /** Quantities by article number. For the account "customer": net 331.00, VAT 62.89, gross 393.89. */
@@ -13,8 +13,8 @@ export const SAMPLE_CART = { "DL-150-830-WH": 3, "PN-625-840-WH": 2 };
 
 export function createCartLines({ context }, quantities) {
   return Promise.all(
-    Object.entries(quantities).map(async ([value, quantity]) => {
-      const { variant } = await findVariantByCode(context, { kind: "articleNo", value });
+    Object.entries(quantities).map(async ([articleNo, quantity]) => {
+      const variant = await findVariant(context, articleNo);
       return { variantId: variant.id, quantity };
     }),
   );
@@ -35,6 +35,12 @@ export async function createDeviceWithCart(quantities = SAMPLE_CART, account = "
   return { user, device };
 }
 
+/** Takes the device offline and leaves one cart change, for 7 pieces, in its queue. */
+export async function editCartOffline(device) {
+  device.services.network.setMode("offline");
+  await addToCart(device.context, await createCartLines(device, { "DL-150-830-WH": 7 }));
+}
+
 /** Changes the cart as another device of user does. */
 export function editServerCart(user, lines) {
   return readBody(user.api.PATCH("/cart", { body: { changeId: randomUUID(), lines } }));
@@ -42,11 +48,6 @@ export function editServerCart(user, lines) {
 
 export async function fetchOrders(user) {
   return (await readBody(user.api.GET("/orders"))).items;
-}
-
-/** Edits the device's catalog or prices, so that they differ from the server's. */
-export function editLocalCatalog({ context }, sql: string) {
-  return context.writeData(["catalog", "prices"], (transaction) => transaction.runStatement(sql));
 }
 
 /** Applies a network mode to the next POST /checkout and to all requests after it. */

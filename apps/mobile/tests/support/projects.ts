@@ -1,16 +1,12 @@
 import { getTranslator } from "@luxkontor/i18n";
 
 import { DOWNLIGHT, PANEL } from "../../../../dev/testing/seedValues";
-import { findVariantByCode } from "../../src/modules/products/data/findVariantByCode";
 import { addProjectItems } from "../../src/modules/projects/data/addProjectItems";
 import { createProject } from "../../src/modules/projects/data/projectEdits";
 import { readProjectSummaries } from "../../src/modules/projects/data/projectRows";
 import { readProjectHistory } from "../../src/modules/projects/data/readProjectHistory";
 import { describeChange } from "../../src/modules/projects/lib/changeTexts";
-
-export async function findVariant(context, articleNo: string) {
-  return (await findVariantByCode(context, { kind: "articleNo", value: articleNo })).variant;
-}
+import { findVariant } from "./localCatalog";
 
 export async function addArticle(context, projectId: string, articleNo: string, quantity = 1, room = null) {
   const { id: variantId } = await findVariant(context, articleNo);
@@ -35,9 +31,4 @@ export async function readHistoryTexts(context, projectId: string, language = "e
 export async function readSyncStates({ database, ownerId }) {
   const projects = await readProjectSummaries(database, ownerId);
   return Object.fromEntries(projects.map((project) => [project.name, project.syncState]));
-}
-
-/** Returns a context whose edits start no sync, so that the test decides when requests are sent. */
-export function disableAutomaticSync(context) {
-  return { ...context, requestSync: () => {} };
 }

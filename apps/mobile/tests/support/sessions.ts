@@ -1,8 +1,6 @@
 import { readBody } from "@luxkontor/api-client";
 
-import { readTokens } from "../../src/modules/auth/data/tokens";
-import { addToCart } from "../../src/modules/cart/data/cartEdits";
-import { findVariantByCode } from "../../src/modules/products/data/findVariantByCode";
+import { readTokens, writeTokens } from "../../src/modules/auth/data/tokens";
 import { signIn } from "../../src/modules/session/data/signIn";
 import { server } from "./server";
 
@@ -30,11 +28,8 @@ export async function revokeSession({ services }, user) {
   await user.api.POST("/auth/logout", { body: { refreshToken } });
 }
 
-/** Takes the device offline and leaves one cart change, for 7 pieces, in its queue. */
-export async function editCartOffline({ context, services }) {
-  services.network.setMode("offline");
-  const { variant } = await findVariantByCode(context, { kind: "articleNo", value: "DL-150-830-WH" });
-  await addToCart(context, [{ variantId: variant.id, quantity: 7 }]);
+export async function invalidateAccessToken({ services: { secureStorage }, ownerId }) {
+  await writeTokens(secureStorage, ownerId, { ...(await readTokens(secureStorage, ownerId)), accessToken: "expired" });
 }
 
 /** Returns the names of the tables in which a row contains text. */

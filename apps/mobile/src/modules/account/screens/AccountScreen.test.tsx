@@ -1,9 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
+import { editCartOffline } from "../../../../tests/support/carts";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
-import { answerSignInPage, editCartOffline, fetchProfile, revokeSession } from "../../../../tests/support/sessions";
+import { answerSignInPage, fetchProfile, revokeSession } from "../../../../tests/support/sessions";
 
 let user;
 
@@ -22,13 +23,19 @@ test("a language chosen offline applies at once and reaches the profile on recon
   await waitFor(async () => expect(await fetchProfile(user)).toMatchObject({ language: "de" }));
 });
 
-test("a guest reaches the legal pages and has no account actions", async () => {
+test("a guest reaches the legal pages", async () => {
   const { services } = await renderApp({ path: "account" });
 
   await pressControl("Imprint");
 
   await waitFor(() => expect(services.browser.openedUrls).toEqual(["https://example.com/imprint"]));
-  expect(screen.queryByText("Delete account")).toBeNull();
+});
+
+test("a guest has no account actions", async () => {
+  await renderApp({ path: "account" });
+  await screen.findByText("Imprint");
+
+  expect(screen.queryByText(/^(Sign out|Export data|Delete account)$/)).toBeNull();
 });
 
 test("an approval reaches the open app", async () => {

@@ -5,12 +5,12 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   createCartLines,
   createDeviceWithCart,
-  editLocalCatalog,
   editServerCart,
   fetchOrders,
   SAMPLE_CART,
   setNetworkModeAtCheckout,
 } from "../../../../tests/support/carts";
+import { editLocalCatalog } from "../../../../tests/support/localCatalog";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
 import { addToCart } from "../data/cartEdits";
@@ -99,7 +99,7 @@ describe("cart", () => {
     expect(await screen.findByRole("button", { name: "Checkout" })).toBeEnabled();
   });
 
-  test("a pending user learns why checkout is disabled", async () => {
+  test("a pending user is told why checkout is disabled", async () => {
     await renderCart(SAMPLE_CART, "pending");
 
     expect(await screen.findByText(/^We are still reviewing your account/)).toBeVisible();

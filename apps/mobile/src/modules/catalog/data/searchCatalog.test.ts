@@ -53,7 +53,7 @@ describe("in the sample catalog", () => {
     expect(await findArticleNos("DL-140-830-WH")).toEqual(["DL-140-830-WH"]);
   });
 
-  test("without text, the categories take turns", async () => {
+  test("without text, the categories are interleaved", async () => {
     const variants = await findVariants("", { limit: 3 });
 
     expect(variants.map((variant) => variant.nameEn.replace(/ \w+ \d+$/, ""))).toEqual([

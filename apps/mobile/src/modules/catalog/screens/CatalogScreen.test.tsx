@@ -84,7 +84,7 @@ test("a search without results in one category can be extended to the whole cata
   expect(await screen.findByText("Downlight Arlo 150")).toBeVisible();
 });
 
-test("a first launch without network explains itself and downloads the catalog on retry", async () => {
+test("a first launch without network downloads the catalog on retry", async () => {
   const device = await createTestDevice(server, { isSynced: false });
   // Unlike the mode offline, this one triggers no sync when it ends.
   device.services.network.setMode("captivePortal");

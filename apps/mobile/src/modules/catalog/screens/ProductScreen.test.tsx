@@ -86,16 +86,18 @@ test("an unknown article number is named", async () => {
   expect(await screen.findByText("The catalog has no article “XY-123”.")).toBeVisible();
 });
 
-test("a product goes into a new project with its quantity", async () => {
+test("a product goes into a new project with its quantity and room", async () => {
   await renderApp({ path: "p/PN-625-840-WH" });
   await pressControl("Increase quantity");
 
   await pressControl("Add to project");
   await enterText("Project name", "Office 2F");
+  await enterText("Room (optional)", "Entrance");
   await pressControl("Add");
   await pressControl("Open");
 
   expect(await screen.findByText("€108.29")).toBeVisible();
+  expect(await screen.findByText("Entrance")).toBeVisible();
 });
 
 test.each([390, 1024])("at width %i, a search from a project adds the product and returns to it", async (width) => {

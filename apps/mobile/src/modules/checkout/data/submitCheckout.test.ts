@@ -1,15 +1,16 @@
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
+import { disableAutomaticSync } from "../../../../../../dev/testing/disableAutomaticSync";
 import { waitUntil } from "../../../../../../dev/testing/waitUntil";
 import {
   createCartLines,
   createDeviceWithCart,
-  editLocalCatalog,
   editServerCart,
   fetchOrders,
   readCartQuantities,
   SAMPLE_CART,
   setNetworkModeAtCheckout,
 } from "../../../../tests/support/carts";
+import { editLocalCatalog } from "../../../../tests/support/localCatalog";
 import { server } from "../../../../tests/support/server";
 import { createRuntime } from "../../../createRuntime";
 import { getCurrentContext } from "../../../runtime/AppRuntime";
@@ -44,13 +45,12 @@ function getCheckoutError() {
   return device.runtime.store.getState().syncStatuses.checkout?.error;
 }
 
-/** Submits the cart with a network fault that leaves the attempt pending, then reconnects. Returns the error. */
+/** Submits the cart with a network fault that leaves the attempt pending, then reconnects. */
 async function checkOutCartWithFault(mode) {
   setNetworkModeAtCheckout(device, mode);
   await submitCheckout(device.context, await createConfirmation(device));
   await waitUntil(() => Boolean(getCheckoutError()));
   device.services.network.setMode("online");
-  return getCheckoutError();
 }
 
 async function restartApp() {
@@ -115,9 +115,15 @@ describe("exactly one order is placed", () => {
   });
 
   test("after a timeout", async () => {
-    const error = await checkOutCartWithFault("hanging");
+    await submitCheckout(disableAutomaticSync(device.context), await createConfirmation(device));
+    device.services.network.setMode("hanging");
+    jest.useFakeTimers();
+    device.context.requestSync("checkout");
+    await jest.runAllTimersAsync();
+    jest.useRealTimers();
+    device.services.network.setMode("online");
 
-    expect(error.code).toBe("timeout");
+    expect(getCheckoutError().code).toBe("timeout");
     expect((await syncOutcome(device)).status).toBe("placed");
     expect(await fetchOrders(user)).toHaveLength(1);
   });

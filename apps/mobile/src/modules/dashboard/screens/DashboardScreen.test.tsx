@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
-import { createOrderingDevice } from "../../../../tests/support/createOrderingDevice";
+import { createOrderingDevice } from "../../../../tests/support/notifications";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
 import { answerSignInPage } from "../../../../tests/support/sessions";
@@ -86,7 +86,7 @@ test("a project tile opens its project", async () => {
   expect(await screen.findByText("History")).toBeVisible();
 });
 
-test("an order tile and the bell follow a status change, and the tile opens its order", async () => {
+test("an order tile and the bell follow a status change", async () => {
   const { order, device } = await createOrderingDevice();
   await renderApp({ device });
   await screen.findByText("Received");
@@ -94,7 +94,14 @@ test("an order tile and the bell follow a status change, and the tile opens its 
   await server.setOrderStatus(order.id, "confirmed");
 
   expect(await screen.findByRole("button", { name: "Notifications, 2 unread" })).toBeVisible();
-  await pressControl(/^Office\s*Confirmed/);
+  expect(await screen.findByRole("button", { name: /^Office\s*Confirmed/ })).toBeVisible();
+});
+
+test("an order tile opens its order", async () => {
+  await renderApp({ device: (await createOrderingDevice()).device });
+
+  await pressControl(/^Office\s*Received/);
+
   expect(await screen.findByText("1 × Downlight Arlo 150")).toBeVisible();
 });
 

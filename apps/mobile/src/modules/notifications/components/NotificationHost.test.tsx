@@ -5,9 +5,10 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
 import { PushRelay } from "../../../../../../dev/testing/PushRelay";
 import { createDeviceWithCart, fetchOrders } from "../../../../tests/support/carts";
-import { createOrderingDevice } from "../../../../tests/support/createOrderingDevice";
+import { createOrderingDevice } from "../../../../tests/support/notifications";
 import { pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
+import { answerSignInPage } from "../../../../tests/support/sessions";
 import { runBackgroundSync } from "../../../runBackgroundSync";
 import { readNotifications } from "../data/notifications";
 
@@ -37,7 +38,7 @@ describe("banner", () => {
     await waitFor(() => expect(push.badgeCount).toBe(0));
   });
 
-  test("stands for all notifications that arrived while the app was closed, and opens the inbox", async () => {
+  test("summarizes all notifications that arrived while the app was closed, and opens the inbox", async () => {
     await server.setOrderStatus(order.id, "confirmed");
     await server.placeOrder(user);
     await renderApp({ device });
@@ -122,7 +123,7 @@ describe("tap", () => {
 
   test("of a signed-out user opens the order after the sign-in", async () => {
     const guestDevice = await createTestDevice(server, { isSynced: false });
-    guestDevice.services.browser.handleAuthSession = (url) => server.submitSignInPage(url, user.email);
+    answerSignInPage(guestDevice, user);
     guestDevice.services.push.emitTap(pushData);
     await renderApp({ device: guestDevice });
     await screen.findByText("You will then see your order.");

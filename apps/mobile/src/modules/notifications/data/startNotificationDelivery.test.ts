@@ -1,11 +1,9 @@
-import { readBody } from "@luxkontor/api-client";
-
 import { connectPushRelay, PushRelay } from "../../../../../../dev/testing/PushRelay";
 import { waitUntil } from "../../../../../../dev/testing/waitUntil";
-import { createOrderingDevice } from "../../../../tests/support/createOrderingDevice";
+import { createOrderingDevice, fetchServerInbox } from "../../../../tests/support/notifications";
 import { server } from "../../../../tests/support/server";
+import { invalidateAccessToken } from "../../../../tests/support/sessions";
 import { switchUser } from "../../auth/data/currentUser";
-import { readTokens, writeTokens } from "../../auth/data/tokens";
 import { readOrder } from "../../orders/data/orders";
 import { startUserSession } from "../../session/data/startUserSession";
 import { connectEventSocket } from "../../sync/data/connectEventSocket";
@@ -19,8 +17,6 @@ let order;
 let device;
 let bannerTitles;
 let subscriptions;
-
-const fetchServerInbox = async () => (await readBody(user.api.GET("/notifications"))).items;
 
 /** Returns the inbox titles. The read queues behind the transaction that shows the banners of this sync. */
 async function syncInbox() {
@@ -80,7 +76,7 @@ test("a push that the system has shown gives no banner on resume", async () => {
 test("the order stays shipped when shipped arrives before confirmed", async () => {
   await connectPushRelay(server, device);
   await server.setOrderStatus(order.id, "confirmed", "shipped");
-  const [, confirmed, shipped] = await fetchServerInbox();
+  const [, confirmed, shipped] = await fetchServerInbox(user);
 
   await receiveLiveNotification(device.context, shipped);
   await syncInbox();
@@ -104,7 +100,7 @@ test("with the main switch off, the inbox fills without a banner", async () => {
   await saveNotificationSettings(device.context, { enabled: false, orderStatus: true, priceUpdate: true, news: true });
   await server.setOrderStatus(order.id, "confirmed");
 
-  await receiveLiveNotification(device.context, (await fetchServerInbox()).at(-1));
+  await receiveLiveNotification(device.context, (await fetchServerInbox(user)).at(-1));
 
   expect(await syncInbox()).toEqual(["Order confirmed", "Order received"]);
   expect(bannerTitles).toEqual([]);
@@ -133,8 +129,7 @@ test("the socket sends heartbeats after its access token", async () => {
 });
 
 test("the socket refreshes an access token that the server refuses", async () => {
-  const { secureStorage } = device.services;
-  await writeTokens(secureStorage, user.id, { ...(await readTokens(secureStorage, user.id)), accessToken: "expired" });
+  await invalidateAccessToken(device.context);
   await server.setOrderStatus(order.id, "confirmed");
 
   subscriptions.push(connectEventSocket(device.context));
@@ -184,7 +179,7 @@ describe("when a second user signs in on the same phone", () => {
     await syncInbox();
     await server.setOrderStatus(order.id, "confirmed");
 
-    device.services.push.emitPush((await fetchServerInbox()).at(-1));
+    device.services.push.emitPush((await fetchServerInbox(user)).at(-1));
 
     expect(await syncInbox()).toEqual(["Order cancelled", "Order received"]);
     expect(bannerTitles).toEqual([]);

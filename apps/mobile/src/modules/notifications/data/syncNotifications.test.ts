@@ -1,10 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { readBody } from "@luxkontor/api-client";
-
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
 import { connectPushRelay } from "../../../../../../dev/testing/PushRelay";
-import { createOrderingDevice } from "../../../../tests/support/createOrderingDevice";
+import { createOrderingDevice, fetchServerInbox } from "../../../../tests/support/notifications";
 import { server } from "../../../../tests/support/server";
 import { insertRows } from "../../../database/insertRows";
 import { readOrder } from "../../orders/data/orders";
@@ -18,7 +16,6 @@ let device;
 
 const readInbox = () => readNotifications(device.context, 100);
 const syncInbox = () => device.context.runSync("notifications");
-const fetchServerInbox = async () => (await readBody(user.api.GET("/notifications"))).items;
 
 beforeEach(async () => {
   ({ user, order, device } = await createOrderingDevice());
@@ -70,7 +67,7 @@ test("reading a status marks the other statuses of that order only", async () =>
 test("opening a push that is not synced yet marks all statuses of its order as read", async () => {
   await server.setOrderStatus(order.id, "confirmed", "shipped");
 
-  await markNotificationOpened(device.context, (await fetchServerInbox()).at(-1));
+  await markNotificationOpened(device.context, (await fetchServerInbox(user)).at(-1));
 
   expect((await readInbox()).map((item) => item.read)).toEqual([true, true, true]);
 });
@@ -136,7 +133,7 @@ describe("with a push in the tray", () => {
   });
 
   test("reading it on another device clears the tray and the badge", async () => {
-    await user.api.POST("/notifications/read", { body: { ids: [(await fetchServerInbox()).at(-1).id] } });
+    await user.api.POST("/notifications/read", { body: { ids: [(await fetchServerInbox(user)).at(-1).id] } });
 
     await syncInbox();
 

@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { completePayment } from "../../../../../../dev/testing/completePayment";
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
-import { editLocalCatalog } from "../../../../tests/support/carts";
+import { editLocalCatalog } from "../../../../tests/support/localCatalog";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
+import { answerSignInPage } from "../../../../tests/support/sessions";
 import { storeOrders } from "../data/orders";
 
 let user;
@@ -62,8 +63,7 @@ test("a tablet shows the newest order beside the list", async () => {
 });
 
 test("a guest who follows an order link sees the order after signing in", async () => {
-  const { services } = await renderApp({ path: `orders/${officeOrder.id}` });
-  services.browser.handleAuthSession = (url) => server.submitSignInPage(url, user.email);
+  answerSignInPage(await renderApp({ path: `orders/${officeOrder.id}` }), user);
 
   await pressControl("Sign in");
   await screen.findByText("Please sign in");

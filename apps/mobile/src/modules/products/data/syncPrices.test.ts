@@ -13,11 +13,11 @@ beforeEach(async () => {
   ({ context } = await createTestDevice(server, { user: await server.createUser() }));
 });
 
-test("an expired customer price gives way to the list price", async () => {
+test("an expired customer price falls back to the list price", async () => {
   expect(await readPrice("LN-150-840-AL")).toEqual({ unitCents: 26800, listCents: 26800, isCustomerPrice: false });
 });
 
-test("a removed customer price gives way to the list price", async () => {
+test("a removed customer price falls back to the list price", async () => {
   const items = [{ articleNo: "DL-150-830-WH", netPrice: null, validUntil: null }];
   const api = { GET: async () => ({ data: { items, nextCursor: null, syncCursor: "cursor" } }) };
 

@@ -1,6 +1,7 @@
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
 import { createProduct, storeCatalog } from "../../../../tests/support/catalogFactory";
-import { addArticle, findVariant, readHistoryTexts } from "../../../../tests/support/projects";
+import { findVariant } from "../../../../tests/support/localCatalog";
+import { addArticle, readHistoryTexts } from "../../../../tests/support/projects";
 import { server } from "../../../../tests/support/server";
 import { addToCart } from "../../cart/data/cartEdits";
 import { readCartLines } from "../../cart/data/cartLines";

@@ -4,9 +4,9 @@ import { setImmediate } from "node:timers/promises";
 import * as fc from "fast-check";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
+import { disableAutomaticSync } from "../../../../../../dev/testing/disableAutomaticSync";
 import { PANEL } from "../../../../../../dev/testing/seedValues";
 import { fetchServerProjects, fetchVariantIds } from "../../../../../../dev/testing/serverProjects";
-import { disableAutomaticSync } from "../../../../tests/support/projects";
 import { server } from "../../../../tests/support/server";
 import { createRuntime } from "../../../createRuntime";
 import { countUnsyncedRecords } from "../../../database/changeQueue";

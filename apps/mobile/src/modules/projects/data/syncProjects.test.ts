@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
+import { disableAutomaticSync } from "../../../../../../dev/testing/disableAutomaticSync";
 import { createServerProject, fetchServerProjects } from "../../../../../../dev/testing/serverProjects";
-import { disableAutomaticSync, readHistoryTexts, readSyncStates } from "../../../../tests/support/projects";
+import { readHistoryTexts, readSyncStates } from "../../../../tests/support/projects";
 import { server } from "../../../../tests/support/server";
 import { signInAs } from "../../../../tests/support/sessions";
 import { createRuntime } from "../../../createRuntime";

@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
-import { DISCONTINUED_DOWNLIGHT, DOWNLIGHT } from "../../../../../../dev/testing/seedValues";
+import { disableAutomaticSync } from "../../../../../../dev/testing/disableAutomaticSync";
+import { DISCONTINUED_DOWNLIGHT } from "../../../../../../dev/testing/seedValues";
 import {
   createServerProject,
   fetchServerProjects,
@@ -9,7 +10,7 @@ import {
   saveServerProject,
   shareServerProject,
 } from "../../../../../../dev/testing/serverProjects";
-import { createOfficeProject, disableAutomaticSync } from "../../../../tests/support/projects";
+import { createOfficeProject } from "../../../../tests/support/projects";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
 import { deleteProject } from "../data/projectEdits";
@@ -222,19 +223,6 @@ describe("the editor", () => {
 
     expect(await screen.findByText("No projects yet")).toBeVisible();
   });
-});
-
-test("the product screen adds an item to a new project", async () => {
-  await renderApp({ path: `p/${DOWNLIGHT.articleNo}` });
-
-  await pressControl("Add to project");
-  await enterText("Project name", "Shop");
-  await enterText("Room (optional)", "Entrance");
-  await pressControl("Add");
-  await pressControl("Open");
-
-  expect(await screen.findByText("Entrance")).toBeVisible();
-  expect(screen.getByText("14 W · €100.00")).toBeVisible();
 });
 
 describe("sharing", () => {

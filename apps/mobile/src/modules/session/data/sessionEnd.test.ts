@@ -1,14 +1,9 @@
 import { readBody } from "@luxkontor/api-client";
 
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
+import { editCartOffline } from "../../../../tests/support/carts";
 import { server } from "../../../../tests/support/server";
-import {
-  editCartOffline,
-  fetchProfile,
-  findTablesContaining,
-  revokeSession,
-  signInAs,
-} from "../../../../tests/support/sessions";
+import { fetchProfile, findTablesContaining, revokeSession, signInAs } from "../../../../tests/support/sessions";
 import { createRuntime } from "../../../createRuntime";
 import { getCurrentContext } from "../../../runtime/AppRuntime";
 import { shareDataExport } from "../../account/data/profile";
@@ -26,7 +21,11 @@ beforeEach(async () => {
   device = await createTestDevice(server, { user });
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  // Ends the logout request that a hanging connection would keep open.
+  device.services.network.setMode("offline");
+});
 
 const getSessionEndReason = () => device.runtime.store.getState().sessionEndReason;
 const fetchCartLines = async (owner) => (await readBody(owner.api.GET("/cart"))).lines;

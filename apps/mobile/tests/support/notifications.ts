@@ -1,3 +1,5 @@
+import { readBody } from "@luxkontor/api-client";
+
 import { createTestDevice } from "../../../../dev/testing/createTestDevice";
 import { server } from "./server";
 
@@ -9,4 +11,9 @@ export async function createOrderingDevice() {
   device.services.push.permission = "granted";
   await device.context.runSync("notifications");
   return { user, order, device };
+}
+
+/** Returns the user's notifications, oldest change first. */
+export async function fetchServerInbox(user) {
+  return (await readBody(user.api.GET("/notifications"))).items;
 }
