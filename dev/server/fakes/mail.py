@@ -11,7 +11,7 @@ class FakeMailSender:
         self._client = httpx2.AsyncClient(base_url=service_url, trust_env=False)
 
     async def send_mail(self, mail: Mail) -> None:
-        response = await self._client.post("/messages", json=mail.model_dump())
+        response = await self._client.post("/messages", json=mail.model_dump(mode="json"))
         response.raise_for_status()
 
 

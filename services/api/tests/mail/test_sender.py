@@ -2,6 +2,7 @@ import asyncio
 import smtplib
 from base64 import b64decode
 from email import message_from_bytes, policy
+from uuid import UUID
 
 import pytest
 
@@ -71,6 +72,12 @@ async def test_message_is_encoded_as_ascii(smtp_server, send_mail):
 
     assert smtp_server.messages[0].isascii()
     assert smtp_server.parse_message()["Subject"] == "Bestätigung"
+
+
+async def test_message_id_has_mail_id_and_sender_domain(smtp_server, send_mail):
+    await send_mail(id=UUID(int=1))
+
+    assert smtp_server.parse_message()["Message-ID"] == "<00000000-0000-0000-0000-000000000001@example.com>"
 
 
 async def test_line_break_in_subject_adds_no_header(smtp_server, send_mail):

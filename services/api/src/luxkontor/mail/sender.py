@@ -2,11 +2,12 @@ import asyncio
 import smtplib
 import ssl
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid, parseaddr
+from email.utils import formatdate, parseaddr
 from typing import Protocol
 from urllib.parse import unquote, urlsplit
+from uuid import UUID, uuid4
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 SMTP_TIMEOUT_SECONDS = 20
 DEFAULT_PORTS = {"smtp": 587, "smtps": 465}
@@ -14,6 +15,8 @@ LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 
 
 class Mail(BaseModel):
+    # Forms the Message-ID. Each attempt of a job has the same id, so that mail clients can collapse a duplicate.
+    id: UUID = Field(default_factory=uuid4)
     recipient: str
     subject: str
     text: str
@@ -44,7 +47,8 @@ class SmtpMailSender:
         message["To"] = mail.recipient
         message["Subject"] = " ".join(mail.subject.split())
         message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=parseaddr(self._mail_from)[1].rpartition("@")[2])
+        sender_domain = parseaddr(self._mail_from)[1].rpartition("@")[2]
+        message["Message-ID"] = f"<{mail.id}@{sender_domain}>"
         # Suppresses automatic replies (RFC 3834).
         message["Auto-Submitted"] = "auto-generated"
         # The default encoding, 8bit, requires an SMTP extension that smtplib does not negotiate.

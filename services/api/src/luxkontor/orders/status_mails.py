@@ -1,6 +1,6 @@
 """The mails about an order. The worker renders them, so the number of lines does not slow down a request."""
 
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from pydantic import BaseModel
 from sqlalchemy import select
@@ -38,7 +38,10 @@ async def send_order_mails(session_factory: SessionFactory, settings: Settings, 
         statement = select(Order, User).join(User, User.id == Order.user_id).where(Order.id == payload.order_id)
         row = (await session.execute(statement)).one_or_none()
         if row is not None:
-            await mail_sender.send_mail(_render_order_mail(settings, row.Order, row.User, payload.status))
+            mail = _render_order_mail(settings, row.Order, row.User, payload.status)
+            # An order reaches each status once, so the payload identifies the job.
+            mail.id = uuid5(payload.order_id, payload.status)
+            await mail_sender.send_mail(mail)
 
     await run_due_jobs(session_factory, ORDER_MAIL_JOB_KIND, handle_job)
 
