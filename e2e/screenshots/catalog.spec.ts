@@ -4,7 +4,7 @@ import { expect, test } from "../support/fixtures";
 
 test("catalog", async ({ app, page }) => {
   const { t } = app;
-  const searchField = app.getControl(t("catalog.searchPlaceholder"), "searchbox");
+  const searchField = app.getControl(t("catalog.searchLabel"), "searchbox");
   await app.launchApp({ email: "customer@example.com", path: "catalog" });
   await expect(app.getText(t("products.inStock"))).toBeVisible();
   await expect(app.getText(t("products.downloading"))).toBeHidden();
@@ -102,7 +102,7 @@ test("adding to a project", async ({ app, page }) => {
   await expect(app.getText(t("products.lowStock"))).toBeVisible();
   await captureScreen(page, "catalog-for-project");
 
-  await app.getControl(t("catalog.searchPlaceholder"), "searchbox").fill(BOLLARD.articleNo);
+  await app.getControl(t("catalog.searchLabel"), "searchbox").fill(BOLLARD.articleNo);
   await app.pressControl(/Vero 80/);
   await expect(app.getControl(t("catalog.addToProject"))).toBeVisible();
   await captureScreen(page, "product-for-project");

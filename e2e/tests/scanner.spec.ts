@@ -31,6 +31,26 @@ test("a batch counts an ITF-14 carton and a Data Matrix label once each", async 
   await expect(app.getControl("Review 2 items · €645.50")).toBeVisible();
 });
 
+test("a toast appears above the review button", async ({ app, camera }) => {
+  await app.launchApp({ path: "scan" });
+  await app.pressControl("Batch", "tab");
+  for (const { ean, articleNo } of [PANEL, DOWNLIGHT]) {
+    camera.showLabel({ symbology: "ean13", text: ean });
+    await expect(app.getText(articleNo)).toBeVisible();
+  }
+  camera.showLabel(null);
+  await app.pressControl(/^Review 2 items/);
+
+  await app.pressControl(`Remove ${PANEL.articleNo}`);
+  await app.pressControl("Close");
+
+  await expect(async () => {
+    const toastBox = await app.getControl(app.t("common.dismissMessage")).boundingBox();
+    const buttonBox = await app.getControl(/^Review 1 item/).boundingBox();
+    expect(toastBox && buttonBox && buttonBox.y - (toastBox.y + toastBox.height)).toBeGreaterThan(0);
+  }).toPass({ timeout: 5000 });
+});
+
 test("the public product page shows its image and passes axe", async ({ page, server }) => {
   await page.goto(`${server.apiUrl}/p/T8%2013.5%2F840`);
 

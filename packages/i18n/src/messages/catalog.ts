@@ -1,7 +1,8 @@
 import type { Messages } from "../language";
 
 export const catalog = {
-  searchPlaceholder: { de: "Name, Artikelnummer oder EAN", en: "Name, article number or EAN" },
+  searchPlaceholder: { de: "Name, Art.-Nr., EAN", en: "Name, article no., EAN" },
+  searchLabel: { de: "Name, Artikelnummer oder EAN", en: "Name, article number or EAN" },
   addProduct: { de: "Produkt hinzufügen", en: "Add product" },
   resultSummary: {
     de: { one: "{{count}} Produkt · Preise netto", other: "{{count}} Produkte · Preise netto" },

@@ -1,11 +1,11 @@
 import { type PropsWithChildren, use, useEffect, useId, useState } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 
 import { ScreenFocusContext } from "../overlays/ScreenModal";
 import { useToastState } from "../overlays/ToastProvider";
 
 /** Wraps a footer or a tab bar. While its screen is focused, toasts appear above it. */
-export function BottomBar({ children }: PropsWithChildren) {
+export function BottomBar({ style, children }: PropsWithChildren<{ style?: ViewStyle }>) {
   const id = useId();
   const isScreenFocused = use(ScreenFocusContext);
   const { setBottomBars } = useToastState();
@@ -17,5 +17,9 @@ export function BottomBar({ children }: PropsWithChildren) {
     return () => setBottomBars((bars) => bars.filter((bar) => bar.id !== id));
   }, [height, id, isScreenFocused, setBottomBars]);
 
-  return <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>{children}</View>;
+  return (
+    <View style={style} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
 }

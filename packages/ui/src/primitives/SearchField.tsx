@@ -13,16 +13,18 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
+  /** Read by screen readers in place of an abbreviated placeholder. */
+  label?: string;
   trailing?: ReactNode;
   autoFocus?: boolean;
 }
 
-export function SearchField({ trailing, ...props }: SearchFieldProps) {
+export function SearchField({ label, trailing, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <InputFrame
       role="searchbox"
-      aria-label={props.placeholder}
+      aria-label={label ?? props.placeholder}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -1,16 +1,15 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Text, Touchable, XStack, YStack } from "@luxkontor/ui";
+import { Text, XStack, YStack } from "@luxkontor/ui";
 
+import { SelectableRow, type SelectableRowProps } from "../../../components/SelectableRow";
 import { parseMoney } from "../../pricing/lib/money";
 import type { Order, OrderStatus } from "../data/orders";
 import { getOrderTitle } from "../lib/getOrderTitle";
 import { FULFILMENT_STATUSES } from "../lib/timelineSteps";
 import { TitleWithStatus } from "./TitleWithStatus";
 
-interface OrderRowProps {
+interface OrderRowProps extends SelectableRowProps {
   order: Order;
-  onPress: () => void;
-  isSelected?: boolean;
   showsDate?: boolean;
 }
 
@@ -32,30 +31,21 @@ function OrderProgress({ status }: { status: OrderStatus }) {
   );
 }
 
-export function OrderRow({ order, onPress, isSelected, showsDate }: OrderRowProps) {
+export function OrderRow({ order, showsDate, ...rowProps }: OrderRowProps) {
   const translator = useTranslation();
   const { t, formatDay, formatMoney } = translator;
   return (
-    <Touchable onPress={onPress}>
-      <YStack
-        gap={8}
-        paddingHorizontal={14}
-        paddingVertical={12}
-        backgroundColor={isSelected ? "accent-surface" : "transparent"}
-      >
-        <YStack>
-          <TitleWithStatus status={order.status}>
-            <Text variant="strong" numberOfLines={2}>
-              {getOrderTitle(order, translator)}
-            </Text>
-          </TitleWithStatus>
-          <Text variant="code">{`${order.number} · ${formatMoney(parseMoney(order.gross))}`}</Text>
-          {showsDate && (
-            <Text variant="caption">{`${t("common.itemCount", { count: order.lines.length })} · ${formatDay(order.createdAt)}`}</Text>
-          )}
-        </YStack>
-        <OrderProgress status={order.status} />
+    <SelectableRow {...rowProps}>
+      <YStack>
+        <TitleWithStatus status={order.status}>
+          <Text variant="strong">{getOrderTitle(order, translator)}</Text>
+        </TitleWithStatus>
+        <Text variant="code">{`${order.number} · ${formatMoney(parseMoney(order.gross))}`}</Text>
+        {showsDate && (
+          <Text variant="caption">{`${t("common.itemCount", { count: order.lines.length })} · ${formatDay(order.createdAt)}`}</Text>
+        )}
       </YStack>
-    </Touchable>
+      <OrderProgress status={order.status} />
+    </SelectableRow>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { XStack, YStack } from "@luxkontor/ui";
+import { BottomBar, XStack, YStack } from "@luxkontor/ui";
 import Flashlight from "lucide-react-native/icons/flashlight";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import RotateCcwClock from "lucide-react-native/icons/rotate-ccw-clock";
@@ -17,8 +17,8 @@ import { SyncIndicator } from "./ScanNotices";
 import { Viewfinder } from "./Viewfinder";
 
 const HEADER_HEIGHT = 60;
-const PORTRAIT_PANEL_STYLE = { flexGrow: 0, alignSelf: "center", width: "100%", maxWidth: 480 } as const;
-const LANDSCAPE_PANEL_STYLE = { flexGrow: 0, alignSelf: "flex-end", width: 380, maxHeight: "100%" } as const;
+const PORTRAIT_PANEL_STYLE = { flexShrink: 1, alignSelf: "center", width: "100%", maxWidth: 480 } as const;
+const LANDSCAPE_PANEL_STYLE = { flexShrink: 1, alignSelf: "flex-end", width: 380, maxHeight: "100%" } as const;
 
 interface CameraLayoutProps {
   header: ReactNode;
@@ -86,14 +86,16 @@ export function CameraLayout({
               onPress={() => flow.showSheet("recentScans")}
             />
           </Viewfinder>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={isLandscape ? LANDSCAPE_PANEL_STYLE : PORTRAIT_PANEL_STYLE}
-            contentContainerStyle={{ gap: 8, padding: 12 }}
-          >
-            {children}
-          </ScrollView>
+          <BottomBar style={isLandscape ? LANDSCAPE_PANEL_STYLE : PORTRAIT_PANEL_STYLE}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              style={{ flexGrow: 0 }}
+              contentContainerStyle={{ gap: 8, padding: 12 }}
+            >
+              {children}
+            </ScrollView>
+          </BottomBar>
         </YStack>
       </View>
     </GestureDetector>

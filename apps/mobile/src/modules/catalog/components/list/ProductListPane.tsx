@@ -30,6 +30,7 @@ export function ProductListPane({ title, ...listProps }: ProductListProps & { ti
         <SearchField
           value={search.criteria.text}
           onChangeText={(text) => search.updateCriteria({ text })}
+          label={t("catalog.searchLabel")}
           placeholder={t("catalog.searchPlaceholder")}
           trailing={
             <IconButton
