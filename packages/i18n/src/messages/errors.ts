@@ -44,6 +44,10 @@ export const errors = {
     de: "Ein Projekt fasst höchstens 2.000 Positionen. Bitte legen Sie für weitere ein zweites Projekt an.",
     en: "A project holds at most 2,000 items. Please create a second project for the rest.",
   },
+  project_limit_reached: {
+    de: "Sie können höchstens 5.000 Projekte anlegen. Bitte löschen Sie zuerst eines.",
+    en: "You can have at most 5,000 projects. Please delete one first.",
+  },
   project_not_synced: {
     de: "Das Projekt ist nicht synchronisiert. Bitte beachten Sie zuerst den Hinweis über den Positionen.",
     en: "The project is not synced. Please deal with the notice above its items first.",

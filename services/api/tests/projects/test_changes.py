@@ -29,7 +29,7 @@ async def test_new_project_is_stored_as_revision_1(customer, customer_client, va
         "site": "Elbstraße 14",
         "notes": "Call",
         "status": "draft",
-        "items": [item],
+        "items": [item | {"projectId": project["id"]}],
         "shareToken": None,
         "syncState": "synced",
         "revision": 1,

@@ -112,4 +112,43 @@ async def test_unknown_variant_stores_nothing(customer_client, variant):
 async def test_discontinued_variant_is_accepted(customer_client, factory):
     item = create_item(await factory.create_variant(active=False), room=None)
 
-    assert (await save_project(customer_client, items=[item]))["items"] == [item]
+    project = await save_project(customer_client, items=[item])
+
+    assert project["items"] == [item | {"projectId": project["id"]}]
+
+
+async def test_listed_item_has_project_id(customer_client, project):
+    [listed_project] = await list_projects(customer_client)
+
+    assert listed_project["items"][0]["projectId"] == project["id"]
+
+
+async def test_project_id_in_request_item_is_ignored(customer_client, project):
+    duplicate = await save_project(customer_client, items=project["items"])
+
+    assert duplicate["items"][0]["projectId"] == duplicate["id"]
+
+
+@pytest.fixture
+def single_project_limit(monkeypatch):
+    monkeypatch.setattr("luxkontor.projects.changes.MAX_PROJECT_COUNT", 1)
+
+
+@pytest.mark.usefixtures("single_project_limit")
+async def test_projects_over_limit_are_refused(customer_client):
+    responses = await asyncio.gather(*(customer_client.put("/projects", json=create_change()) for _ in range(3)))
+
+    assert [get_error(response) for response in responses if response.is_error] == [(409, "project_limit_reached")] * 2
+    assert len(await list_projects(customer_client)) == 1
+
+
+@pytest.mark.usefixtures("single_project_limit")
+async def test_project_can_be_edited_at_limit(customer_client, project):
+    assert (await save_project(customer_client, project, name="Hall"))["name"] == "Hall"
+
+
+@pytest.mark.usefixtures("single_project_limit")
+async def test_deleted_project_does_not_count_toward_limit(customer_client, project):
+    await delete_project(customer_client, project)
+
+    assert (await save_project(customer_client, name="Hall"))["name"] == "Hall"

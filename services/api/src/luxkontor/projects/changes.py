@@ -10,12 +10,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from luxkontor.catalog.service import find_unknown_variant_ids
 from luxkontor.database import SessionFactory, get_current_time
-from luxkontor.projects.errors import ProjectConflictError, UnknownVariantError
+from luxkontor.projects.errors import ProjectConflictError, ProjectLimitReachedError, UnknownVariantError
 from luxkontor.projects.history import append_events, log_server_event
 from luxkontor.projects.models import AppliedProjectChange, Project, ProjectEvent, ProjectEventType, ProjectItem
 from luxkontor.projects.names import find_unused_name
-from luxkontor.projects.schemas import ProjectChangeRequest, ProjectFields, ProjectItemFields, ProjectResponse
+from luxkontor.projects.schemas import (
+    ProjectChangeRequest,
+    ProjectFields,
+    ProjectItemFields,
+    ProjectItemResponse,
+    ProjectResponse,
+)
 from luxkontor.projects.service import begin_project_change, get_project, read_project_response
+
+MAX_PROJECT_COUNT = 5000
 
 # A change that is resent later than this answers 409, which the app resolves itself when both copies are equal.
 CHANGE_ID_RETENTION = timedelta(days=90)
@@ -42,8 +50,11 @@ async def apply_project_change(session: AsyncSession, owner_id: UUID, change: Pr
 
     await _require_revision(session, project, change.base_revision)
     await _require_known_variants(session, fields.items)
-    other_names = select(Project.name).where(Project.owner_id == owner_id, Project.id != project.id)
-    name = find_unused_name(fields.name, await session.scalars(other_names))
+    other_names = await _list_other_project_names(session, project)
+    if len(other_names) >= MAX_PROJECT_COUNT:
+        message = f"a user can have at most {MAX_PROJECT_COUNT} projects"
+        raise ProjectLimitReachedError(message, details={"maxCount": MAX_PROJECT_COUNT})
+    name = find_unused_name(fields.name, other_names)
 
     await append_events(session, project.id, change.events)
     if name != fields.name:
@@ -90,6 +101,13 @@ async def _require_known_variants(session: AsyncSession, items: Sequence[Project
         raise UnknownVariantError(f"variantId {unknown_ids[0]} does not exist", details={"variantIds": unknown_ids})
 
 
+async def _list_other_project_names(session: AsyncSession, project: Project) -> list[str]:
+    statement = select(Project.name).where(
+        Project.owner_id == project.owner_id, Project.id != project.id, Project.deleted_at.is_(None)
+    )
+    return list(await session.scalars(statement))
+
+
 async def _write_revision(
     session: AsyncSession, project: Project, fields: ProjectFields, change_id: str
 ) -> ProjectResponse:
@@ -127,8 +145,9 @@ async def _read_first_result(
 
 
 def _create_result(project: Project, fields: ProjectFields, applied_change: AppliedProjectChange) -> ProjectResponse:
+    items = [ProjectItemResponse(**dict(item), project_id=project.id) for item in fields.items]
     return ProjectResponse(
-        **dict(fields) | {"name": applied_change.name},
+        **dict(fields) | {"name": applied_change.name, "items": items},
         owner_id=project.owner_id,
         share_token=project.share_token,
         revision=applied_change.revision,

@@ -42,7 +42,10 @@ async def list_projects(
 
 @router.put("/projects")
 async def save_project(session: DatabaseSession, user: CurrentUser, body: ProjectChangeRequest) -> ProjectResponse:
-    """A stale baseRevision answers 409 project_conflict, with the current project as details."""
+    """A stale baseRevision answers 409 project_conflict, with the current project as details.
+
+    A user with 5,000 projects gets 409 project_limit_reached for a new or restored one.
+    """
     return await apply_project_change(session, user.id, body)
 
 

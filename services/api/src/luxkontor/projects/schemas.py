@@ -72,6 +72,10 @@ class ProjectChangeRequest(ApiModel):
     events: list[NewProjectEvent] = Field(default_factory=list, max_length=MAX_EVENT_COUNT)
 
 
+class ProjectItemResponse(ProjectItemFields):
+    project_id: UUID
+
+
 class ProjectResponse(ApiModel):
     id: UUID
     owner_id: UUID
@@ -80,7 +84,7 @@ class ProjectResponse(ApiModel):
     site: str
     notes: str
     status: ProjectStatus
-    items: list[ProjectItemFields]
+    items: list[ProjectItemResponse]
     share_token: str | None
     sync_state: Literal["synced"] = Field(default="synced", description="local and conflict exist only on a device.")
     revision: int

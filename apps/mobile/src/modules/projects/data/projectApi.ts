@@ -12,7 +12,9 @@ export interface ProjectRequest extends ProjectSnapshot {
 export function convertProjectResponse(response: Schemas["ProjectResponse"]): ProjectCopy {
   const { id, name, clientName, site, notes, status, revision, updatedAt } = response;
   const items = response.items.map((item) => ({
-    ...item,
+    id: item.id,
+    variantId: item.variantId,
+    quantity: item.quantity,
     room: item.room ?? null,
     unitPriceSnapshot: parseMoney(item.unitPriceSnapshot),
   }));

@@ -1,11 +1,17 @@
 import type { SqlConnection, SqlReader } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
 import { RuleError } from "../../../runtime/RuleError";
-import type { Project, ProjectContent, ProjectDetails, ProjectStatus } from "../lib/project";
+import {
+  MAX_PROJECT_COUNT,
+  type Project,
+  type ProjectContent,
+  type ProjectDetails,
+  type ProjectStatus,
+} from "../lib/project";
 import type { ProjectChange } from "../lib/projectChanges";
 import { findUnusedName, getNameKey, normalizeText } from "../lib/projectTexts";
 import { deleteUnsentChange, hasSentChange, type OwnerContext, queueProjectChange } from "./projectQueue";
-import { deleteProjectRows, readProjectNames, requireProject, storeProject } from "./projectRows";
+import { countProjects, deleteProjectRows, readProjectNames, requireProject, storeProject } from "./projectRows";
 import { editProject, markAsEdited, saveProjectEdit, writeProjects } from "./saveProjectEdit";
 
 export type NewProject = Pick<ProjectDetails, "name"> & Partial<Pick<ProjectDetails, "clientName">>;
@@ -14,6 +20,12 @@ async function validateNewName(reader: SqlReader, ownerId: string, name: string)
   if (name === "") throw new RuleError("project_name_required", "name must not be blank");
   const usedKeys = (await readProjectNames(reader, ownerId)).map(getNameKey);
   if (usedKeys.includes(getNameKey(name))) throw new RuleError("project_name_taken", `name "${name}" is in use`);
+}
+
+async function validateProjectCount(reader: SqlReader, ownerId: string): Promise<void> {
+  if ((await countProjects(reader, ownerId)) >= MAX_PROJECT_COUNT) {
+    throw new RuleError("project_limit_reached", `ownerId ${ownerId} can have at most ${MAX_PROJECT_COUNT} projects`);
+  }
 }
 
 async function insertContent(
@@ -45,6 +57,7 @@ export async function insertProject(
 ): Promise<string> {
   const name = normalizeText("name", fields.name);
   const clientName = normalizeText("clientName", fields.clientName ?? "");
+  await validateProjectCount(transaction, context.ownerId);
   await validateNewName(transaction, context.ownerId, name);
   const content: ProjectContent = { name, clientName, site: "", notes: "", status: "draft", items: [] };
   return insertContent(transaction, context, content, { kind: "created" });
@@ -68,6 +81,7 @@ export async function insertDuplicate(
 
 export function duplicateProject(context: DataContext, projectId: string): Promise<string> {
   return writeProjects(context, async (transaction) => {
+    await validateProjectCount(transaction, context.ownerId);
     const { content } = await requireProject(transaction, context.ownerId, projectId);
     return insertDuplicate(transaction, context, { ...content, status: "draft" });
   });

@@ -29,6 +29,12 @@ export async function readProjectNames(reader: SqlReader, ownerId: string): Prom
   return (await readProjectSummaries(reader, ownerId)).map((project) => project.name);
 }
 
+export async function countProjects(reader: SqlReader, ownerId: string): Promise<number> {
+  const sql = "SELECT count(*) AS projectCount FROM projects WHERE owner_id = ? AND is_visible";
+  const [row] = await reader.selectRows<{ projectCount: number }>(sql, [ownerId]);
+  return row?.projectCount ?? 0;
+}
+
 /** Also returns a deleted project whose deletion the server has not acknowledged. */
 export async function findProject(reader: SqlReader, ownerId: string, projectId: string): Promise<Project | null> {
   const sql = "SELECT json FROM projects WHERE owner_id = ? AND id = ?";

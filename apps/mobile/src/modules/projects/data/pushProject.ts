@@ -73,7 +73,8 @@ async function storeRefusal(
   } else if (project.isDeleted && error.code === "not_found") {
     await deleteProjectRows(transaction, ownerId, project.id);
   } else if (!isSuperseded) {
-    await storeProject(transaction, ownerId, { ...project, isDeleted: false, syncState: "rejected" });
+    const rejectedProject: Project = { ...project, isDeleted: false, syncState: "rejected", rejectionCode: error.code };
+    await storeProject(transaction, ownerId, rejectedProject);
   }
 }
 

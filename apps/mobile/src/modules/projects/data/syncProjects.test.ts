@@ -161,6 +161,12 @@ test("a rejected project is sent again after a retry", async () => {
   expect(await fetchServerQuantities()).toEqual({ "Office 2F": 5 });
 });
 
+test("a pulled item has no projectId, which a duplicate would inherit", async () => {
+  const [item] = (await readProjectView(phone, projectId)).content.items;
+
+  expect(Object.keys(item)).toEqual(["id", "variantId", "quantity", "room", "unitPriceSnapshot"]);
+});
+
 test("the same name created on two devices gets a suffix", async () => {
   await createProject(phone, { name: "Hall" });
   await createProject(tablet, { name: "hall" });

@@ -1,6 +1,8 @@
 export const PROJECT_STATUSES = ["draft", "quoted", "ordered", "archived"] as const;
 /** In characters. The server has the same limits. */
 export const MAX_TEXT_LENGTHS = { name: 80, clientName: 200, site: 500, notes: 5000, room: 80 };
+/** Per owner, including archived projects. The server has the same limit. */
+export const MAX_PROJECT_COUNT = 5000;
 
 export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
 /** rejected: the server refused the local copy, which is sent again after an edit or a retry. */
@@ -44,6 +46,8 @@ export interface ProjectCopy {
 
 export interface Project extends ProjectCopy {
   syncState: SyncState;
+  /** The server's error code. It applies only while syncState is rejected. */
+  rejectionCode?: string;
   /** The server's content at revision, kept while the local copy has unsynced changes. */
   baseContent: ProjectContent | null;
   /** A later revision that must not overwrite the unsynced changes. */
