@@ -121,6 +121,9 @@ test("the project editor", async ({ app, page, server }) => {
   await app.pressControl(t("projects.addToProject"));
   await expect(page.getByLabel(t("projects.optionalRoom"))).toBeVisible();
   await captureScreen(page, "project-picker");
+  await page.getByLabel(t("projects.optionalRoom")).fill("Foyer");
+  await app.pressControl(t("common.close"));
+  await captureText(app, t("common.discardMessage"), "project-picker-discard");
 });
 
 test("changed prices and a conflict", async ({ app, context, server }) => {
@@ -132,7 +135,7 @@ test("changed prices and a conflict", async ({ app, context, server }) => {
   await captureText(app, t("projects.updatePrices"), "project-price-changed");
 
   await app.pressControl(t("projects.moveToCart"));
-  await captureText(app, t("projects.leftOutUnavailable"), "project-cart-result");
+  await captureText(app, t("cart.leftOutUnavailable"), "project-cart-result");
   await app.pressControl(t("common.close"));
 
   await context.setOffline(true);

@@ -1,9 +1,10 @@
 import { useTranslation } from "@luxkontor/i18n";
-import { Button, Notice, Sheet, Text } from "@luxkontor/ui";
+import { Button, Notice } from "@luxkontor/ui";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { type PropsWithChildren, useState } from "react";
+import type { PropsWithChildren } from "react";
 
 import { getErrorMessageKey } from "../runtime/errorMessages";
+import { DiscardGuardSheet } from "./DiscardGuardSheet";
 
 interface FormSheetProps {
   title: string;
@@ -19,29 +20,11 @@ interface FormSheetProps {
 export function FormSheet(props: PropsWithChildren<FormSheetProps>) {
   const { title, isDirty, isSaving, error, onSave, onClose, children } = props;
   const { t } = useTranslation();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const continueEditing = (): void => setIsConfirmingDiscard(false);
-
-  if (isConfirmingDiscard) {
-    return (
-      <Sheet
-        title={t("common.discardTitle")}
-        onClose={continueEditing}
-        footer={
-          <>
-            <Button variant="danger" label={t("common.discard")} onPress={onClose} />
-            <Button variant="secondary" label={t("common.continueEditing")} onPress={continueEditing} />
-          </>
-        }
-      >
-        <Text color="text-muted">{t("common.discardMessage")}</Text>
-      </Sheet>
-    );
-  }
   return (
-    <Sheet
+    <DiscardGuardSheet
       title={title}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         <>
           {error && <Notice tone="danger" icon={CircleAlert} message={t(getErrorMessageKey(error))} />}
@@ -50,6 +33,6 @@ export function FormSheet(props: PropsWithChildren<FormSheetProps>) {
       }
     >
       {children}
-    </Sheet>
+    </DiscardGuardSheet>
   );
 }

@@ -94,12 +94,6 @@ export const projects = {
   },
   updatePrices: { de: "Preise aktualisieren", en: "Update prices" },
   moveToCart: { de: "Alles in den Warenkorb", en: "Move all to cart" },
-  openCart: { de: "Zum Warenkorb", en: "Go to cart" },
-  leftOutUnavailable: { de: "Nicht übernommen: nicht mehr lieferbar", en: "Left out: discontinued" },
-  leftOutOverLimit: {
-    de: "Nicht übernommen: Der Warenkorb fasst höchstens {{limit}} Positionen",
-    en: "Left out: the cart holds at most {{limit}} items",
-  },
 
   shareTitle: { de: "Projekt teilen", en: "Share project" },
   shareLink: { de: "Link teilen", en: "Share link" },
@@ -128,6 +122,10 @@ export const projects = {
     en: "Please ask the sender for a new link.",
   },
 
+  rejectedOverLimit: {
+    de: "Ihr Konto fasst höchstens 5.000 Projekte. Dieses bleibt auf diesem Gerät gespeichert. Löschen Sie ein anderes und versuchen Sie es dann erneut.",
+    en: "Your account holds at most 5,000 projects. This one stays saved on this device. Delete another one, then try again.",
+  },
   rejectedMessage: {
     de: "Der Server hat die letzte Änderung abgelehnt. Sie bleibt auf diesem Gerät gespeichert.",
     en: "The server rejected the latest change. It stays saved on this device.",

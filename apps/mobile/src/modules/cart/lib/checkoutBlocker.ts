@@ -1,6 +1,7 @@
 import type { Translator } from "@luxkontor/i18n";
 
 import type { User } from "../../../runtime/DataContext";
+import { getAccountStatus } from "../../auth/lib/getAccountStatus";
 import { MAX_LINE_COUNT } from "../../pricing/lib/limits";
 import type { PricedCartLine } from "../data/pricedCart";
 
@@ -12,7 +13,8 @@ export function findCheckoutBlocker(
   user: User | null,
   isOnline: boolean,
 ): CheckoutBlocker | null {
-  if (user && user.role !== "customer") return user.rejectedAt ? "rejected" : "pending";
+  const accountStatus = getAccountStatus(user);
+  if (accountStatus === "rejected" || accountStatus === "pending") return accountStatus;
   if (lines.some((line) => line.variant?.isActive === false)) return "discontinued";
   if (lines.length > MAX_LINE_COUNT) return "lineLimit";
   if (!isOnline) return "offline";

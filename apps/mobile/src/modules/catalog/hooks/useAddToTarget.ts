@@ -11,7 +11,7 @@ import { addProjectItems, type ProjectAddition } from "../../projects/data/addPr
 const SELECTION_ROUTE_NAMES: (keyof RootStackParamList)[] = ["Product", "ProductSearch", "ProjectScan"];
 
 /** Adds lines to the project from which the user came, and returns to it. */
-export function useAddToTarget(): UseMutationResult<void, Error, ProjectAddition> {
+export function useAddToTarget(): UseMutationResult<string, Error, ProjectAddition> {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const navigation = useAppNavigation();

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createTestDevice } from "../../../../../../dev/testing/createTestDevice";
 import { enterText, pressControl, renderApp } from "../../../../tests/support/renderApp";
 import { server } from "../../../../tests/support/server";
-import { createProjectWithItems } from "../../projects/data/addProjectItems";
+import { addProjectItems } from "../../projects/data/addProjectItems";
 
 test("a product shows its translated specifications, its energy class and that prices are net", async () => {
   await renderApp({ path: "p/LB-060-827-WH", language: "de" });
@@ -102,7 +102,7 @@ test("a product goes into a new project with its quantity and room", async () =>
 
 test.each([390, 1024])("at width %i, a search from a project adds the product and returns to it", async (width) => {
   const device = await createTestDevice(server);
-  await createProjectWithItems(device.context, { name: "Office 2F", room: null, lines: [] });
+  await addProjectItems(device.context, { name: "Office 2F", room: null, lines: [] });
   await renderApp({ device, path: "projects", width });
   await pressControl(/^Office 2F/);
   await pressControl("Add product");

@@ -1,4 +1,4 @@
-import { useTranslation } from "@luxkontor/i18n";
+import { capitalizeText, useTranslation } from "@luxkontor/i18n";
 import { Button, CardSegment, EmptyState, Heading, MAX_CONTENT_WIDTH, Text, XStack, YStack } from "@luxkontor/ui";
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import dayjs from "dayjs";
@@ -22,7 +22,7 @@ function DayHeading({ at, isFirst }: { at: string; isFirst: boolean }) {
   const day = useTranslation().formatDay(at);
   return (
     <Heading paddingTop={isFirst ? 0 : 20} paddingBottom={8}>
-      {day.charAt(0).toUpperCase() + day.slice(1)}
+      {capitalizeText(day)}
     </Heading>
   );
 }

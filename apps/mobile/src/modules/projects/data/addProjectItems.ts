@@ -1,4 +1,3 @@
-import type { ProjectTarget } from "../../../navigation/routes";
 import type { SqlConnection } from "../../../platform/sql/SqlDatabase";
 import type { DataContext } from "../../../runtime/DataContext";
 import { mergeItems, resolveRoom } from "../lib/projectItems";
@@ -9,20 +8,22 @@ import type { OwnerContext } from "./projectQueue";
 import { requireProject } from "./projectRows";
 import { saveProjectEdit, writeProjects } from "./saveProjectEdit";
 
-export interface ProjectAddition extends ProjectTarget {
-  lines: ProjectLine[];
-}
+/** projectId selects an existing project, and name creates a new one. */
+export type ProjectAddition = { room: string | null; lines: ProjectLine[] } & (
+  { projectId: string } | { name: string }
+);
 
 /**
  * Adds all lines at today's prices within the caller's transaction, or throws a RuleError and adds none.
- * The caller writes the topic "projects" and then requests the sync "projects".
+ * The caller writes the topic "projects" and then requests the sync "projects". Returns the project's ID.
  */
 export async function mergeIntoProject(
   transaction: SqlConnection,
   context: OwnerContext,
   addition: ProjectAddition,
-): Promise<void> {
-  const project = await requireProject(transaction, context.ownerId, addition.projectId);
+): Promise<string> {
+  const projectId = "projectId" in addition ? addition.projectId : await insertProject(transaction, context, addition);
+  const project = await requireProject(transaction, context.ownerId, projectId);
   const variants = await readLineVariants(transaction, context.ownerId, addition.lines);
   const room = resolveRoom(project.content.items, addition.room);
   const newItems = addition.lines.map(({ variantId, quantity }) => ({
@@ -33,20 +34,9 @@ export async function mergeIntoProject(
     unitPriceSnapshot: requireVariant(variants, variantId).price.unitCents,
   }));
   await saveProjectEdit(transaction, context, project, { items: mergeItems(project.content.items, newItems) });
+  return projectId;
 }
 
-export function addProjectItems(context: DataContext, addition: ProjectAddition): Promise<void> {
+export function addProjectItems(context: DataContext, addition: ProjectAddition): Promise<string> {
   return writeProjects(context, (transaction) => mergeIntoProject(transaction, context, addition));
-}
-
-/** Creates a project that holds lines and returns its ID. */
-export function createProjectWithItems(
-  context: DataContext,
-  { name, room, lines }: Omit<ProjectAddition, "projectId"> & { name: string },
-): Promise<string> {
-  return writeProjects(context, async (transaction) => {
-    const projectId = await insertProject(transaction, context, { name });
-    await mergeIntoProject(transaction, context, { projectId, room, lines });
-    return projectId;
-  });
 }

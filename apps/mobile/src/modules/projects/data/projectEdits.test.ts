@@ -5,7 +5,7 @@ import { addArticle, readHistoryTexts } from "../../../../tests/support/projects
 import { server } from "../../../../tests/support/server";
 import { addToCart } from "../../cart/data/cartEdits";
 import { readCartLines } from "../../cart/data/cartLines";
-import { addProjectItems, createProjectWithItems } from "./addProjectItems";
+import { addProjectItems } from "./addProjectItems";
 import {
   moveItemsToRoom,
   removeItem,
@@ -16,7 +16,7 @@ import {
 } from "./itemEdits";
 import { moveProjectToCart } from "./moveProjectToCart";
 import { createProject, deleteProject, duplicateProject, setProjectDetail, setProjectStatus } from "./projectEdits";
-import { readProjectNames } from "./projectRows";
+import { readProjectNames, requireProject, storeProject } from "./projectRows";
 import { readProjectView } from "./readProjectView";
 
 let context;
@@ -37,6 +37,32 @@ beforeEach(async () => {
   projectId = await createProject(context, { name: "Büro" });
   await addArticle(context, projectId, "DL-1", 3, "Corridor");
   [{ id: itemId }] = await readItems();
+});
+
+describe("with 5,000 projects", () => {
+  beforeEach(async () => {
+    const project = await requireProject(context.database, context.ownerId, projectId);
+    await context.writeData([], async (transaction) => {
+      for (let index = 1; index < 5000; index++) {
+        await storeProject(transaction, context.ownerId, { ...project, id: String(index) });
+      }
+    });
+  });
+
+  test.each([
+    ["a new project", () => createProject(context, { name: "Hall" })],
+    ["a duplicate", () => duplicateProject(context, projectId)],
+  ])("%s is refused", async (_, addProject) => {
+    await expect(addProject()).rejects.toMatchObject({ code: "project_limit_reached" });
+  });
+
+  test("a deletion allows a new project", async () => {
+    await deleteProject(context, projectId);
+
+    await createProject(context, { name: "Hall" });
+
+    expect(await readNames()).toContain("Hall");
+  });
 });
 
 describe("names", () => {
@@ -111,7 +137,7 @@ describe("items", () => {
   test("a project is not created when its first item is refused", async () => {
     const fields = { name: "Hall", room: null, lines: [{ variantId: "unknown", quantity: 1 }] };
 
-    await expect(createProjectWithItems(context, fields)).rejects.toMatchObject({ code: "unknown_variant" });
+    await expect(addProjectItems(context, fields)).rejects.toMatchObject({ code: "unknown_variant" });
     expect(await readNames()).toEqual(["Büro"]);
   });
 

@@ -5,7 +5,7 @@ import { useState } from "react";
 
 import { ErrorState } from "../../../components/ErrorState";
 import { AddToProjectSheet } from "../../projects/components/AddToProjectSheet";
-import { type BatchTarget, createRemovals } from "../data/scanBatch";
+import { type BatchTarget, moveBatchLinesToProject } from "../data/scanBatch";
 import { useScanBatch, useSetBatchQuantities } from "../hooks/useScanData";
 import { BatchLineList } from "./BatchLineList";
 import { MoveToCartButton, MoveToProjectButton } from "./MoveBatchButtons";
@@ -21,10 +21,8 @@ export function BatchReviewSheet({ target, onClose }: { target: BatchTarget; onC
     return (
       <AddToProjectSheet
         lines={activeLines}
-        onAdded={() => {
-          setQuantities(createRemovals(activeLines));
-          onClose();
-        }}
+        saveAddition={moveBatchLinesToProject}
+        onAdded={onClose}
         onClose={() => setIsChoosingProject(false)}
       />
     );

@@ -4,8 +4,15 @@ import { server } from "../../../../tests/support/server";
 import { signInAs } from "../../../../tests/support/sessions";
 import { readCartLines } from "../../cart/data/cartLines";
 import { createProject, deleteProject } from "../../projects/data/projectEdits";
-import { requireProject } from "../../projects/data/projectRows";
-import { addToBatch, moveBatchToCart, moveBatchToProject, readBatch, setBatchQuantities } from "./scanBatch";
+import { readProjectNames, requireProject } from "../../projects/data/projectRows";
+import {
+  addToBatch,
+  moveBatchLinesToProject,
+  moveBatchToCart,
+  moveBatchToProject,
+  readBatch,
+  setBatchQuantities,
+} from "./scanBatch";
 
 let device;
 
@@ -64,6 +71,34 @@ describe("a line that was discontinued after its scan", () => {
     expect(formatLines(await readCartLines(device.context.database, "guest"))).toEqual(["2 × SP-2"]);
     expect(await readBatchLines()).toEqual(["3 × SP-1"]);
   });
+});
+
+describe("a move from the Scan tab to a new project", () => {
+  const addition = { name: "Hall", room: null, lines: [{ variantId: "SP-2", quantity: 3 }] };
+
+  beforeEach(() => addLine("SP-2", 3));
+
+  test("leaves the lines only in the project", async () => {
+    const projectId = await moveBatchLinesToProject(device.context, addition);
+
+    const { content } = await requireProject(device.context.database, "guest", projectId);
+    expect(formatLines(content.items)).toEqual(["3 × SP-2"]);
+    expect(await readBatchLines()).toEqual([]);
+  });
+
+  test.each(["DELETE ON scan_batch_lines", "UPDATE ON projects"])(
+    "changes nothing when %s fails",
+    async (operation) => {
+      const sql = `CREATE TRIGGER write_failure BEFORE ${operation} BEGIN SELECT RAISE(ABORT, 'disk is full'); END`;
+      await device.context.writeData([], (transaction) => transaction.runStatement(sql));
+
+      await expect(moveBatchLinesToProject(device.context, addition)).rejects.toMatchObject({
+        message: "disk is full",
+      });
+      expect(await readProjectNames(device.context.database, "guest")).toEqual([]);
+      expect(await readBatchLines()).toEqual(["3 × SP-2"]);
+    },
+  );
 });
 
 describe("the batch of a project room", () => {

@@ -5,7 +5,7 @@ import type { DataContext } from "../../../runtime/DataContext";
 import { type CartAddition, mergeIntoCart } from "../../cart/data/cartEdits";
 import { MAX_QUANTITY } from "../../pricing/lib/limits";
 import { type PricedVariant, readPricedVariants } from "../../products/data/pricedVariants";
-import { mergeIntoProject } from "../../projects/data/addProjectItems";
+import { mergeIntoProject, type ProjectAddition } from "../../projects/data/addProjectItems";
 
 /** Each project room has a batch of its own. undefined selects the batch of the Scan tab. */
 export type BatchTarget = ProjectTarget | undefined;
@@ -112,4 +112,14 @@ export async function moveBatchToProject(context: DataContext, target: ProjectTa
   });
   context.requestSync("projects");
   return lineCount;
+}
+
+/** Saves addition and removes its lines from the batch of the Scan tab in one transaction. Returns the project's ID. */
+export async function moveBatchLinesToProject(context: DataContext, addition: ProjectAddition): Promise<string> {
+  const projectId = await context.writeData(["projects", "scans"], async (transaction) => {
+    await writeLines(transaction, context.ownerId, undefined, createRemovals(addition.lines));
+    return mergeIntoProject(transaction, context, addition);
+  });
+  context.requestSync("projects");
+  return projectId;
 }

@@ -11,7 +11,7 @@ import { receiveLiveNotification } from "../../notifications/data/dueNotificatio
 import { readNotifications } from "../../notifications/data/notifications";
 import { markAllNotificationsRead } from "../../notifications/data/readState";
 import { findVariantByCode } from "../../products/data/findVariantByCode";
-import { createProjectWithItems } from "../../projects/data/addProjectItems";
+import { addProjectItems } from "../../projects/data/addProjectItems";
 import { createProject } from "../../projects/data/projectEdits";
 import { recordScan } from "../../scanner/data/recentScans";
 import { addToBatch } from "../../scanner/data/scanBatch";
@@ -43,7 +43,7 @@ async function createLocalData({ context }) {
   const line = { variantId: match.variant.id, quantity: 3 };
   await addToCart(context, [line]);
   await saveQuickOrderText(context, "PN-625-840-WH;2");
-  await createProjectWithItems(context, { name: "Office 2F", room: null, lines: [line] });
+  await addProjectItems(context, { name: "Office 2F", room: null, lines: [line] });
   await recordScan(context, { text: "DL-150-830-WH", match, scannedAt: new Date().toISOString() });
   await addToBatch(context, undefined, line);
   await updateAnalyticsConsent(context, true);

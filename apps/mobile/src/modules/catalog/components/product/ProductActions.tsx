@@ -12,6 +12,7 @@ import { useCartAddition } from "../../../cart/hooks/useCartAddition";
 import { QuantityStepper } from "../../../pricing/components/QuantityStepper";
 import { MAX_QUANTITY } from "../../../pricing/lib/limits";
 import { AddToProjectSheet } from "../../../projects/components/AddToProjectSheet";
+import { addProjectItems } from "../../../projects/data/addProjectItems";
 import { useProject } from "../../../projects/hooks/useProjects";
 import { useAddToTarget } from "../../hooks/useAddToTarget";
 
@@ -73,7 +74,9 @@ function ProjectAndCartButtons({ line }: { line: CartLine }) {
         onPress={() => addition.mutate([line])}
         style={PRIMARY_BUTTON_STYLE}
       />
-      {isSheetOpen && <AddToProjectSheet lines={[line]} onAdded={closeSheet} onClose={closeSheet} />}
+      {isSheetOpen && (
+        <AddToProjectSheet lines={[line]} saveAddition={addProjectItems} onAdded={closeSheet} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -14,11 +14,14 @@ export function SyncNotice({ project, onResolve }: { project: Project; onResolve
   const retry = useDataMutation(retryRejectedProject);
   const isConflict = project.syncState === "conflict";
   if (!isConflict && project.syncState !== "rejected") return null;
+
+  const rejectionKey =
+    project.rejectionCode === "project_limit_reached" ? "projects.rejectedOverLimit" : "projects.rejectedMessage";
   return (
     <Notice
       tone={isConflict ? "warning" : "danger"}
       icon={TriangleAlert}
-      message={t(isConflict ? `projects.conflict_${getConflictKind(project)}` : "projects.rejectedMessage")}
+      message={t(isConflict ? `projects.conflict_${getConflictKind(project)}` : rejectionKey)}
     >
       <NoticeAction
         label={t(isConflict ? "projects.resolveConflict" : "common.retry")}

@@ -57,7 +57,7 @@ export function ItemMenuSheet({ project, item, onClose }: ItemMenuSheetProps) {
       onClose={onClose}
     >
       <ListCard>
-        {item.variant && (
+        {item.variant?.hasAlternatives && (
           <ListRow
             icon={SwatchBook}
             title={t("projects.changeVariant")}
