@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import iosPreset from "jest-expo/ios/jest-preset.js";
 
 // Without this variable, jest-expo replaces fetch with a stub.
@@ -26,6 +28,8 @@ function createPlatformProject(platform) {
 export default {
   globalSetup: "<rootDir>/apps/mobile/tests/support/globalSetup.ts",
   globalTeardown: "<rootDir>/apps/mobile/tests/support/globalTeardown.ts",
+  // The default leaves one core idle, which halves the speed on two. All workers share one server, hence the limit.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 90_000,
   workerIdleMemoryLimit: "1500MB",
   // A closed ReconnectingWebSocket keeps its reconnection timer, which runs for up to 10 seconds.

@@ -1,6 +1,7 @@
 // Exports the iOS and Android bundles, fails when one holds a development file, and prints their sizes.
 import { execFileSync } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 
@@ -30,7 +31,7 @@ function exportBundles(): void {
   const platformFlags = PLATFORMS.map((platform) => `--platform=${platform}`);
   // The Hermes compiler has no build for Linux on Arm.
   const flags = [...platformFlags, "--source-maps", "--no-bytecode", `--output-dir=${OUTPUT_DIRECTORY}`];
-  execFileSync("npx", ["expo", "export", ...flags], {
+  execFileSync("npx", ["expo", "export", `--max-workers=${availableParallelism()}`, ...flags], {
     cwd: APP_DIRECTORY,
     env: { ...process.env, EXPO_PUBLIC_API_URL: "https://api.example.com" },
     stdio: "inherit",

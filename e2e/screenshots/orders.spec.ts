@@ -6,6 +6,7 @@ test("orders", async ({ app, page }) => {
   const { t } = app;
   await app.launchApp({ email: "customer@example.com", path: "orders" });
   await expect(app.getText(/LK-\d{4}/)).toBeVisible();
+  await expect(app.getControl(t("common.loading"), "progressbar")).toHaveCount(0);
   await captureScreen(page, "orders");
 
   await app.pressControl(new RegExp(t("orders.status_shipped")));

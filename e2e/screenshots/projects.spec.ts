@@ -31,8 +31,8 @@ function createOfficeFields({ language }: PreviewApp) {
   const { office, rooms } = NAMES[language];
   return {
     name: office,
-    clientName: "Hansen & Söhne Immobilien GmbH",
-    site: "Große Elbstraße 14\n22767 Hamburg",
+    clientName: "Muster & Partner Immobilien GmbH",
+    site: "Musterstraße 14\n22767 Hamburg",
     items: OFFICE_ITEMS.map((item, index) => ({ ...item, room: rooms[index] })),
   };
 }
@@ -42,7 +42,7 @@ function createWarehouseFields({ language }: PreviewApp) {
   const { warehouse, rooms } = NAMES[language];
   return {
     name: warehouse,
-    clientName: "Nordfracht AG",
+    clientName: "Musterfracht AG",
     status: "quoted" as const,
     items: [
       { articleNo: HIGH_BAY.articleNo, quantity: 64, room: rooms[2], unitPriceSnapshot: "179.00" },
@@ -79,7 +79,7 @@ test("a guest's first project", async ({ app, page }) => {
 test("the project editor", async ({ app, page, server }) => {
   const { t, language } = app;
   const user = await server.createUser("customer", { language });
-  await createServerProject(user, { name: "Praxis Dr. Lange", status: "ordered" });
+  await createServerProject(user, { name: "Praxis Empfang", status: "ordered" });
   await createServerProject(user, createWarehouseFields(app));
   const office = await createServerProject(user, createOfficeFields(app));
   await app.launchApp({ email: user.email, path: "projects" });
@@ -145,7 +145,7 @@ test("changed prices and a conflict", async ({ app, context, server }) => {
   await app.pressControl(t("common.close"));
 
   const [currentProject] = await fetchServerProjects(user);
-  await saveServerProject(user, { ...project, ...currentProject, clientName: "Nordfracht Logistik SE" });
+  await saveServerProject(user, { ...project, ...currentProject, clientName: "Musterfracht Logistik SE" });
   await context.setOffline(false);
   await captureText(app, t("projects.conflict_edited"), "project-conflict");
   await app.pressControl(t("projects.resolveConflict"));
@@ -179,7 +179,7 @@ test("a deletion that conflicts with an edit", async ({ app, context, server }) 
   await app.pressControl(t("projects.delete"));
   await app.pressControl(t("common.dismissMessage"));
 
-  await saveServerProject(user, { ...project, clientName: "Hansen Immobilien SE" });
+  await saveServerProject(user, { ...project, clientName: "Muster Immobilien SE" });
   await context.setOffline(false);
   await app.pressControl(new RegExp(project.name));
   await captureText(app, t("projects.conflict_deletedLocally"), "project-deletion-conflict");

@@ -2,6 +2,7 @@ import { execFile } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
@@ -15,7 +16,8 @@ const BUILD_DIRECTORY = path.join(CACHE_DIRECTORY, "preview");
 
 async function buildPreview(): Promise<void> {
   copyPreviewAssets();
-  const command = ["expo", "export", "--platform=web", "--no-minify", `--output-dir=${BUILD_DIRECTORY}`];
+  const flags = ["--platform=web", "--no-minify", `--max-workers=${availableParallelism()}`];
+  const command = ["expo", "export", ...flags, `--output-dir=${BUILD_DIRECTORY}`];
   await promisify(execFile)("npx", command, { cwd: PREVIEW_DIRECTORY });
 }
 

@@ -21,8 +21,8 @@ export async function openQuote(app: PreviewApp, server: DevApi, itemCount: numb
   }));
   const { name } = await createServerProject(user, {
     name: "Kontorhaus Elbe",
-    clientName: "Hansen & Söhne Immobilien GmbH",
-    site: "Große Elbstraße 14\n22767 Hamburg",
+    clientName: "Muster & Partner Immobilien GmbH",
+    site: "Musterstraße 14\n22767 Hamburg",
     items: [...OFFICE_ITEMS, ...otherItems],
   });
 

@@ -15,7 +15,7 @@ export async function addArticle(context, projectId: string, articleNo: string, 
 
 /** Creates a project with 3 downlights in "Corridor" and 2 panels in "Meeting room", and returns its ID. */
 export async function createOfficeProject(context, name = "Office 2F") {
-  const projectId = await createProject(context, { name, clientName: "Hansen GmbH" });
+  const projectId = await createProject(context, { name, clientName: "Muster GmbH" });
   await addArticle(context, projectId, DOWNLIGHT.articleNo, 3, "Corridor");
   await addArticle(context, projectId, PANEL.articleNo, 2, "Meeting room");
   return projectId;

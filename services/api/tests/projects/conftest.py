@@ -11,7 +11,7 @@ async def variant(factory):
 @pytest.fixture
 async def project(customer_client, variant):
     items = [create_item(variant, room="Corridor")]
-    return await save_project(customer_client, clientName="Hansen", notes="Margin is thin", items=items)
+    return await save_project(customer_client, clientName="Muster", notes="Margin is thin", items=items)
 
 
 @pytest.fixture

@@ -64,7 +64,7 @@ async def test_viewer_without_company_receives_no_prices_of_owner_without_compan
 async def test_page_shows_rooms_with_connected_load(anonymous_client, token):
     response = await anonymous_client.get(f"/s/{token}", headers=ENGLISH_BROWSER)
 
-    for expected_text in ("<h1>Office 2F</h1>", "Hansen", "<h2>Corridor</h2>", "DL-1", "Qty 3", "42\u00a0W"):
+    for expected_text in ("<h1>Office 2F</h1>", "Muster", "<h2>Corridor</h2>", "DL-1", "Qty 3", "42\u00a0W"):
         assert expected_text in response.text
 
 

@@ -9,7 +9,7 @@ import { createCategoryRow, createCodeRows, createProductRow, createVariantRows 
 import { indexCategories, indexProducts } from "./searchIndex";
 
 /** Small enough for a slow connection to deliver a page within the request timeout. */
-export const CATALOG_PAGE_SIZE = 250;
+const CATALOG_PAGE_SIZE = 250;
 
 export interface CatalogSyncState {
   cursor?: string;

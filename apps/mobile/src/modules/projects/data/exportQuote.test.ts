@@ -34,7 +34,7 @@ describe("for an offline customer", () => {
     const html = await exportText({ sender: "Volt GmbH" });
 
     const texts = html.split(/<[^>]*>/);
-    expect(texts).toEqual(expect.arrayContaining(["Volt GmbH", "Hansen GmbH", "Quay 1", "Date", "Corridor"]));
+    expect(texts).toEqual(expect.arrayContaining(["Volt GmbH", "Muster GmbH", "Quay 1", "Date", "Corridor"]));
     expect(texts).toEqual(expect.arrayContaining(["1.1", "DL-150-830-WH", "€80.00", "Connected load 42\u00a0W"]));
     expect(texts).toEqual(expect.arrayContaining(["€331.00", "€62.89", "€393.89"]));
   });

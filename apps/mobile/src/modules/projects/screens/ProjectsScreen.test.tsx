@@ -37,7 +37,7 @@ beforeEach(async () => {
 describe("the list", () => {
   beforeEach(async () => {
     await createServerProject(user, { name: "Hall", items: [] });
-    await createServerProject(user, { clientName: "Hansen GmbH" });
+    await createServerProject(user, { clientName: "Muster GmbH" });
   });
 
   test("finds a project by its client", async () => {
@@ -45,7 +45,7 @@ describe("the list", () => {
 
     await enterText("Project or client", "hansen");
 
-    expect(screen.getByRole("button", { name: /Office 2F/ })).toHaveTextContent(/Hansen GmbH2 items · .*€331\.00Draft/);
+    expect(screen.getByRole("button", { name: /Office 2F/ })).toHaveTextContent(/Muster GmbH2 items · .*€331\.00Draft/);
     expect(screen.queryByText("Hall")).toBeNull();
   });
 
@@ -242,7 +242,7 @@ describe("the editor", () => {
     const project = await createServerProject(user);
     const device = await createTestDevice(server, { user });
     await deleteProject(disableAutomaticSync(device.context), project.id);
-    await saveServerProject(user, { ...project, clientName: "Hansen SE" });
+    await saveServerProject(user, { ...project, clientName: "Muster SE" });
     await renderApp({ device, path: "projects" });
     await pressControl(/Office 2F/);
     await pressControl("Resolve conflict");
