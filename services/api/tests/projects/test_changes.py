@@ -19,7 +19,9 @@ from tests.projects.support import (
 async def test_new_project_is_stored_as_revision_1(customer, customer_client, variant):
     item = create_item(variant, room="Corridor")
 
-    project = await save_project(customer_client, clientName="Muster", site="Musterstraße 14", notes="Call", items=[item])
+    project = await save_project(
+        customer_client, clientName="Muster", site="Musterstraße 14", notes="Call", items=[item]
+    )
 
     assert project == {
         "id": ANY,

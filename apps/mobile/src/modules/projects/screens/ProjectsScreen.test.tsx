@@ -43,7 +43,7 @@ describe("the list", () => {
   test("finds a project by its client", async () => {
     await renderApp({ user, path: "projects" });
 
-    await enterText("Project or client", "hansen");
+    await enterText("Project or client", "muster");
 
     expect(screen.getByRole("button", { name: /Office 2F/ })).toHaveTextContent(/Muster GmbH2 items · .*€331\.00Draft/);
     expect(screen.queryByText("Hall")).toBeNull();
